@@ -1,0 +1,3 @@
+export type Listener<Value> = (value: Value) => void;
+
+export type Unsubscribe = () => void;
