@@ -1,0 +1,1 @@
+import '@takeout/domain/test/seed-property-tests';
