@@ -1,0 +1,9 @@
+import { Command } from 'commander';
+import type { CommandContext } from './command-context';
+import { registerPlaceCommands } from './place-commands';
+
+export function buildProgram(context: CommandContext): Command {
+  const program = new Command('npm run admin --').description('Administer Takeout Finder');
+  registerPlaceCommands(program, context);
+  return program;
+}

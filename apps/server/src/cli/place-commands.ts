@@ -1,0 +1,3 @@
+import type { CommandRegistrar } from './command-context';
+
+export const registerPlaceCommands: CommandRegistrar = () => undefined;

@@ -1,0 +1,5 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function createPlaceTables(database: Kysely<unknown>): Promise<void> {
+  await sql`CREATE EXTENSION IF NOT EXISTS cube`.execute(database);
+}

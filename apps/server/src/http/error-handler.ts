@@ -1,0 +1,22 @@
+import { ApiError } from '@takeout/domain/api/api-error';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** Fastify sets `statusCode` on the errors that it raises for a request that it cannot read. */
+export function toApiError(error: Error & Partial<FastifyError>): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return new ApiError('payload_too_large', error.message);
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError('invalid_input', error.message);
+  return new ApiError('internal_error', 'Internal server error');
+}
+
+export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const apiError = toApiError(error);
+  if (apiError.status >= 500) request.log.error({ err: error }, apiError.message);
+  if (apiError.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
+  reply.status(apiError.status).send(apiError.toResponse());
+}
+
+export function handleNotFound(request: FastifyRequest): never {
+  throw new ApiError('not_found', `No ${request.method} route matches the path`);
+}

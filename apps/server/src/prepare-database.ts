@@ -1,0 +1,11 @@
+import { withDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { loadBundledGazetteer } from './features/places/load-bundled-gazetteer';
+
+/** Uses connections of its own, because the statement timeout of the API would cancel long steps. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await withDatabase(databaseUrl, async (database) => {
+    await migrateDatabase(database);
+    await loadBundledGazetteer(database);
+  });
+}
