@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import type { ColorName } from './theme/colors';
+import { DISABLED_OPACITY, SPACING } from './theme/tokens';
+
+interface ListItemProps {
+  title: string;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** The current value of a setting, shown at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** Applies to the title and the icon. */
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+/** Has no horizontal padding: the screen or card around it provides that. */
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  color,
+  isDisabled = false,
+}: ListItemProps): ReactNode {
+  const style = [styles.row, isDisabled && styles.disabled];
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
+      {leading}
+      <View style={styles.body}>
+        <Text color={color} isBold>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="meta" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron_right" color="secondaryText" />}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Pressable disabled={isDisabled} onPress={() => onPress()} style={style}>
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  body: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

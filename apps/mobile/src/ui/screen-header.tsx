@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { SPACING, TOUCH_TARGET } from './theme/tokens';
+
+interface ScreenHeaderProps {
+  title?: string;
+  leading?: 'back' | 'close' | 'none';
+  /** Defaults to going back. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  leading = 'back',
+  onBack,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'back' ? 'arrow_back' : 'close'}
+            label={t(leading)}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
+      </View>
+      {title !== undefined && (
+        <Text variant="name" role="heading" align="center" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  side: { flexGrow: 1, minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

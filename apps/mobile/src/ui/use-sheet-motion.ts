@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MOTION } from './theme/tokens';
+
+const DISMISS_DISTANCE = 96;
+const DISMISS_VELOCITY = 800;
+
+interface SheetMotion {
+  panelStyle: AnimatedStyle<ViewStyle>;
+  dragGesture: PanGesture;
+}
+
+/** Slides a sheet in, and calls `onClose` after a downward drag. Reduce Motion skips the slide. */
+export function useSheetMotion(onClose: () => void): SheetMotion {
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(height / 2);
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: MOTION.enterMs, easing: Easing.out(Easing.cubic) }));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      // The sheet always returns, because `onClose` may keep it open to ask about unsaved input.
+      offset.set(withTiming(0, { duration: MOTION.exitMs, easing: Easing.in(Easing.cubic) }));
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+    });
+
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return { panelStyle, dragGesture };
+}
