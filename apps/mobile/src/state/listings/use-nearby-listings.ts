@@ -1,0 +1,54 @@
+import type { Coordinates } from '@takeout/domain/geo/coordinates';
+import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useMemo } from 'react';
+import { useApiClient } from '../app-state-context';
+import { filtersAtom } from '../filters';
+import { cacheResultPageAtom } from './result-cache';
+import { buildResultQuery, RESULTS_QUERY_KEY } from './result-query';
+import { useCurrentResults, type CurrentResults } from './use-current-results';
+import { useStablePosition } from './use-stable-position';
+
+export interface NearbyListings extends CurrentResults {
+  isLoadingMore: boolean;
+  /** Does nothing during a request or after the last page. */
+  loadMore(): void;
+  refresh(): Promise<void>;
+}
+
+export function useNearbyListings(position: Coordinates | null, searchText = ''): NearbyListings {
+  const apiClient = useApiClient();
+  const cacheResultPage = useSetAtom(cacheResultPageAtom);
+  const filters = useAtomValue(filtersAtom);
+  const origin = useStablePosition(position);
+  const query = useMemo(
+    () => origin && buildResultQuery(origin, filters, searchText),
+    [origin, filters, searchText],
+  );
+
+  const { data, isError, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: [RESULTS_QUERY_KEY, 'nearby', query],
+      queryFn: query
+        ? async ({ pageParam: cursor, signal }) => {
+            const page = await apiClient.listNearby({ ...query, cursor }, signal);
+            cacheResultPage({ ...query, cursor }, page);
+            return page;
+          }
+        : skipToken,
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.nextCursor,
+    });
+  const fetchedListings = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  return {
+    ...useCurrentResults({ query, fetchedListings, distanceOrigin: origin, isError }),
+    isLoadingMore: isFetchingNextPage,
+    loadMore() {
+      if (hasNextPage && !isFetching) void fetchNextPage();
+    },
+    async refresh() {
+      if (query) await refetch();
+    },
+  };
+}
