@@ -9,6 +9,7 @@ import { listingDetailStrings } from './strings/listing-detail';
 import { listingEditorStrings } from './strings/listing-editor';
 import { mapStrings } from './strings/map';
 import { nearbyStrings } from './strings/nearby';
+import { offlineStrings } from './strings/offline';
 import { onboardingStrings } from './strings/onboarding';
 import { operatorDashboardStrings } from './strings/operator-dashboard';
 import { placeSearchStrings } from './strings/place-search';
@@ -28,6 +29,7 @@ export const STRINGS_BY_NAMESPACE = {
   'listing-editor': listingEditorStrings,
   map: mapStrings,
   nearby: nearbyStrings,
+  offline: offlineStrings,
   onboarding: onboardingStrings,
   'operator-dashboard': operatorDashboardStrings,
   'place-search': placeSearchStrings,

@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListingSummary } from '@takeout/domain/listing/listing';
 
 /** What to do once the user has signed in. */
-export type SignInIntent =
-  { kind: 'favourite'; listingId: string; listingName: string } | { kind: 'operator' };
+export type SignInIntent = { kind: 'favourite'; listing: ListingSummary } | { kind: 'operator' };
 
 export type TabParamList = {
   Nearby: undefined;

@@ -10,7 +10,8 @@ export const preferredLocaleAtom = createPersistedAtom({
   defaultValue: null,
 });
 
-export function useLocale(): Locale {
+/** The language that the shell gives to i18n. Screens read it back with `useLocale`. */
+export function useSelectedLocale(): Locale {
   const { deviceLocale } = useServices();
   return useAtomValue(preferredLocaleAtom) ?? deviceLocale.getLocale();
 }

@@ -1,3 +1,40 @@
 import { defineStrings } from '../define-strings';
 
-export const favouritesStrings = defineStrings({ en: {}, ja: {} });
+export const favouritesStrings = defineStrings({
+  en: {
+    title: 'Favourites',
+    addLabel: 'Save {{name}} to favourites',
+    removeLabel: 'Remove {{name}} from favourites',
+    added: 'Saved to favourites',
+    removed: 'Removed from favourites',
+    addedOffline: 'Saved. Will sync when online',
+    removedOffline: 'Removed. Will sync when online',
+    emptyTitle: 'No favourites yet',
+    emptyMessage: 'Tap the heart on any shop to save it.',
+    findNearby: 'Find takeout nearby',
+    guestTitle: 'Keep your regular spots',
+    guestMessage: 'Sign in to save shops and trucks, and open their menus even offline.',
+    signIn: 'Sign in',
+    sessionExpired: 'You were signed out. Sign in to change your favourites.',
+    unavailable: 'Not available now',
+    unnamedListing: 'Saved shop',
+  },
+  ja: {
+    title: 'お気に入り',
+    addLabel: '{{name}}をお気に入りに追加',
+    removeLabel: '{{name}}をお気に入りから削除',
+    added: 'お気に入りに追加しました',
+    removed: 'お気に入りから削除しました',
+    addedOffline: '追加しました。接続後に同期します',
+    removedOffline: '削除しました。接続後に同期します',
+    emptyTitle: 'お気に入りはまだありません',
+    emptyMessage: '気になるお店のハートをタップすると、ここに保存されます。',
+    findNearby: '近くのお店を探す',
+    guestTitle: 'いつものお店を保存',
+    guestMessage: 'ログインするとお店やキッチンカーを保存でき、圏外でもメニューを見られます。',
+    signIn: 'ログイン',
+    sessionExpired: 'ログアウトされました。お気に入りの変更にはログインが必要です。',
+    unavailable: '現在は掲載されていません',
+    unnamedListing: '保存したお店',
+  },
+});
