@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { SetupError } from '../src/config';
+import { createConnectionError } from '../src/setup-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -20,10 +20,7 @@ export async function withMaintenanceClient<Result>(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(
-      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${error.message || error.code}). ` +
-        'Start it, or set DATABASE_URL in .env (see .env.example).',
-    );
+    throw createConnectionError(databaseUrl, error);
   });
   try {
     return await callback(client);

@@ -1,6 +1,19 @@
 import { z } from 'zod';
+import { SetupError } from './setup-error';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
+
+function isProxyList(text: string): boolean {
+  return text.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success);
+}
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -15,8 +28,11 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email('must be an email address'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.string().optional(),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(3000),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, 'must list IP addresses, CIDR ranges, "loopback" or "uniquelocal"')
+    .optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(6000),
 });
 
 export interface Config {
@@ -32,11 +48,6 @@ export interface Config {
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   trustProxy: string | undefined;
   rateLimitPerMinute: number;
-}
-
-/** A fault that the person who runs the server corrects. Entry points print it without a stack. */
-export class SetupError extends Error {
-  override readonly name = 'SetupError';
 }
 
 /** Reads the settings from `environment`. A blank setting counts as absent. */

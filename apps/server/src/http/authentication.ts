@@ -23,7 +23,7 @@ export function getUserId(request: FastifyRequest): string {
 /** Sets `request.userId` on the routes of `scope`. An invalid token is a 401, never a guest. */
 export function addAuthentication(scope: FastifyInstance, { database, clock }: Dependencies): void {
   scope.decorateRequest('userId', null);
-  scope.addHook('onRequest', async (request) => {
+  scope.addHook('preParsing', async (request) => {
     const { authorization } = request.headers;
     if (authorization === undefined) {
       if (request.routeOptions.schema?.security) getUserId(request);

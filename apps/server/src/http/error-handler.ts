@@ -1,18 +1,23 @@
 import { ApiError } from '@takeout/domain/api/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isTransientDatabaseError } from '../database/transient-errors';
 
 /** Fastify sets `statusCode` on the errors that it raises for a request that it cannot read. */
 export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) return error;
-  if (error.statusCode === 413) return new ApiError('payload_too_large', error.message);
-  if (error.statusCode && error.statusCode < 500)
-    return new ApiError('invalid_input', error.message);
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new ApiError('payload_too_large', error.message);
+  if (statusCode < 500) return new ApiError('invalid_input', error.message);
+  if (isTransientDatabaseError(error)) {
+    return new ApiError('service_unavailable', 'The database is unavailable');
+  }
   return new ApiError('internal_error', 'Internal server error');
 }
 
 export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = toApiError(error);
-  if (apiError.status >= 500) request.log.error({ err: error }, apiError.message);
+  if (apiError.status === 500) request.log.error({ err: error }, apiError.message);
+  if (apiError.status === 503) request.log.warn({ err: error }, apiError.message);
   if (apiError.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
   reply.status(apiError.status).send(apiError.toResponse());
 }

@@ -4,6 +4,7 @@ import { buildServer } from '../../src/build-server';
 import type { Config } from '../../src/config';
 import { findOrCreateUser } from '../../src/features/account/user-queries';
 import { createSession } from '../../src/features/auth/sessions';
+import type { LoggerOptions } from '../../src/http/logging';
 import type { Mailer } from '../../src/mail/mailer';
 import { createFakeClock } from './fake-clock';
 import { createFakeMailer } from './fake-mailer';
@@ -15,6 +16,8 @@ export interface TestServerOptions {
   config?: Partial<Config>;
   /** Replaces the fake mailer. */
   mailer?: Mailer;
+  /** By default only the cause of a 500 is printed. */
+  logger?: LoggerOptions;
 }
 
 export function buildTestConfig(overrides: Partial<Config> = {}): Config {
@@ -37,7 +40,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const mailer = createFakeMailer();
   const config = buildTestConfig({ databaseUrl: url, ...options.config });
   const dependencies = { database, clock, config, mailer: options.mailer ?? mailer };
-  const server = buildServer(dependencies);
+  const server = buildServer(dependencies, options.logger ?? { level: 'error' });
 
   /** Starts a session without a mail. Its access token expires by the fake clock, like any other. */
   async function signIn(email = `${randomUUID()}@example.com`) {

@@ -25,7 +25,7 @@ interface AccessTokenTable {
 }
 
 /** One row per mail. Only the newest code of an address is valid; older rows count towards limits. */
-interface SignInCodeTable {
+export interface SignInCodeTable {
   id: Generated<string>;
   emailHash: Buffer;
   ipHash: Buffer;

@@ -1,4 +1,5 @@
-import type { User } from '@takeout/domain/account/user';
+import type { User, UserPatch } from '@takeout/domain/account/user';
+import { ApiError } from '@takeout/domain/api/api-error';
 import type { Selectable } from 'kysely';
 import type { Queryable } from '../../database/database';
 import type { UserTable } from '../../database/tables/account-tables';
@@ -9,6 +10,11 @@ function toUser(row: Selectable<UserTable>): User {
     termsAcceptedAt: row.termsAcceptedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+/** The account can be deleted between the check of a request's token and its query. */
+function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthorized', 'The account is deleted');
 }
 
 export async function findOrCreateUser(
@@ -24,4 +30,36 @@ export async function findOrCreateUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   return toUser(row);
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  const row = await database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createDeletedAccountError());
+  return toUser(row);
+}
+
+export async function updateUser(
+  database: Queryable,
+  userId: string,
+  patch: UserPatch,
+): Promise<User> {
+  const row = await database
+    .updateTable('users')
+    .set(patch)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => createDeletedAccountError());
+  return toUser(row);
+}
+
+/** Foreign keys cascade to the user's sessions, favourites, listings and photos. */
+export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+export async function deleteUserByEmail(database: Queryable, email: string): Promise<void> {
+  await database.deleteFrom('users').where('email', '=', email).execute();
 }
