@@ -1,0 +1,73 @@
+import type { Listing } from '@takeout/domain/listing/listing';
+import { listSearchRows, type SearchRow } from '@takeout/domain/nearby/search-rows';
+import { getSearchableText, listIndexTerms } from '@takeout/domain/nearby/search-terms';
+import { isTimeDependent, toStoredSummary } from '@takeout/domain/nearby/stored-summary';
+import type { Queryable } from '../../database/database';
+import { insertRows } from '../../database/insert-rows';
+import type { Tables } from '../../database/tables';
+import { formatSpherePoint } from './unit-sphere';
+
+const UNBOUNDED_RANGE = '(,)';
+
+function toTableRow(listing: Listing, row: SearchRow): Tables['searchRows'] {
+  const { visibleRange } = row;
+  const openRanges = row.openMinutes.map((range) => `[${range.startMinute},${range.endMinute})`);
+  return {
+    listingId: listing.id,
+    type: listing.type,
+    category: listing.category,
+    ecoBox: listing.ecoBox,
+    lat: row.lat,
+    lng: row.lng,
+    position: formatSpherePoint(row),
+    stopDate: row.stopDate,
+    visibleRange: visibleRange
+      ? `[${visibleRange.start.toISOString()},${visibleRange.end.toISOString()})`
+      : UNBOUNDED_RANGE,
+    openMinutes: `{${openRanges.join()}}`,
+  };
+}
+
+function toSummaryRow(listing: Listing, now: Date): Tables['searchSummaries'] {
+  const summary = toStoredSummary(listing, now);
+  return {
+    listingId: listing.id,
+    name: listing.name,
+    isTimeDependent: isTimeDependent(summary),
+    summaryJson: JSON.stringify(summary),
+  };
+}
+
+function toTextRow(listing: Listing): Tables['searchTexts'] {
+  const searchableText = getSearchableText(listing);
+  return { listingId: listing.id, searchableText, terms: listIndexTerms(searchableText) };
+}
+
+/** Derives everything that `GET /listings` reads. A listing that it cannot return gets no entries. */
+export async function insertSearchEntries(
+  transaction: Queryable,
+  listings: Listing[],
+  now: Date,
+): Promise<void> {
+  const rows = listings.flatMap((listing) =>
+    listSearchRows(listing, now).map((row) => toTableRow(listing, row)),
+  );
+  const searchableIds = new Set(rows.map(({ listingId }) => listingId));
+  const searchableListings = listings.filter(({ id }) => searchableIds.has(id));
+  const summaryRows = searchableListings.map((listing) => toSummaryRow(listing, now));
+  await insertRows(transaction, 'searchRows', rows);
+  await insertRows(transaction, 'searchSummaries', summaryRows);
+  await insertRows(transaction, 'searchTexts', searchableListings.map(toTextRow));
+}
+
+/** The caller holds the lock of `listing`. */
+export async function rewriteSearchEntries(
+  transaction: Queryable,
+  listing: Listing,
+  now: Date,
+): Promise<void> {
+  for (const table of ['searchRows', 'searchSummaries', 'searchTexts'] as const) {
+    await transaction.deleteFrom(table).where('listingId', '=', listing.id).execute();
+  }
+  await insertSearchEntries(transaction, [listing], now);
+}
