@@ -23,7 +23,8 @@ const settingsSchema = z.object({
     .string()
     .min(MIN_AUTH_SECRET_LENGTH, `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
     .transform((url) => new URL(url).origin),
   SUPPORT_EMAIL: z.email('must be an email address'),
   HOST: z.string().default('127.0.0.1'),

@@ -1,0 +1,35 @@
+import { gunzipSync } from 'node:zlib';
+import { expect, it } from 'vitest';
+import { setUpTestServer } from '../support/set-up-test-server';
+
+it('sends security headers', async () => {
+  const { guest } = await setUpTestServer();
+
+  const { headers } = await guest.get('/health');
+
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'none'"),
+    'strict-transport-security': 'max-age=31536000',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+it('grants no other origin access to its responses', async () => {
+  const { guest } = await setUpTestServer();
+
+  const { headers } = await guest.sendRequest({
+    url: '/health',
+    headers: { origin: 'https://other.example' },
+  });
+
+  expect(headers).not.toHaveProperty('access-control-allow-origin');
+});
+
+it('compresses a large response', async () => {
+  const { guest } = await setUpTestServer();
+  const url = '/openapi.json';
+
+  const response = await guest.sendRequest({ url, headers: { 'accept-encoding': 'gzip' } });
+
+  expect(gunzipSync(response.rawPayload).toString()).toBe((await guest.get(url)).body);
+});
