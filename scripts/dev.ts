@@ -1,7 +1,7 @@
 /** Starts everything that development needs. Ctrl-C, or the exit of any one process, stops them all. */
 import { loadDevConfig } from '@takeout/server/dev/dev-config';
 import { createDatabaseIfMissing } from '@takeout/server/dev/database-server';
-import { SetupError } from '@takeout/server/src/config';
+import { runEntryPoint } from '@takeout/server/src/setup-error';
 import { concurrently } from 'concurrently';
 
 const SMTP_PORT = 1025;
@@ -53,7 +53,4 @@ async function startDevelopment(): Promise<void> {
   await result.catch(() => (process.exitCode = 1));
 }
 
-await startDevelopment().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
-  process.exitCode = 1;
-});
+await runEntryPoint(startDevelopment);

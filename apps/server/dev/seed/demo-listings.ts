@@ -10,6 +10,11 @@ import { HOURS_PATTERNS } from './hours-patterns';
 import { createRandom, getCyclicItem, jitterPosition } from './random';
 import { createSeedId } from './seed-ids';
 import { buildSeedMenu } from './seed-menu';
+import { getSeedOwnerId, SEED_EMAIL_DOMAIN } from './seed-owners';
+
+/** Signing in with this address opens the operator tools on a shop and a truck. */
+export const DEMO_OPERATOR_EMAIL = `operator@${SEED_EMAIL_DOMAIN}`;
+const DEMO_OPERATOR_LISTING_NAMES = ['Corner Bento', 'Spice Wagon'];
 
 const RANDOM_SEED = 7;
 const AREA_RADIUS_DEGREES = 0.0014;
@@ -28,8 +33,9 @@ export function getDemoListingId(name: string): string {
   return createSeedId(`demo listing ${name}`);
 }
 
-export function getDemoOwnerId(name: string): string {
-  return createSeedId(`demo owner ${name}`);
+export function getDemoOwnerEmail(name: string): string {
+  if (DEMO_OPERATOR_LISTING_NAMES.includes(name)) return DEMO_OPERATOR_EMAIL;
+  return `${getDemoListingId(name).slice(0, 8)}@${SEED_EMAIL_DOMAIN}`;
 }
 
 /** The index of a business among those of its category, which selects its leading dish and picture. */
@@ -48,7 +54,7 @@ function buildPublishedListing(business: DemoBusiness, type: ListingType, now: D
   const id = getDemoListingId(name);
   return {
     ...createDraftListing(
-      { id, ownerId: getDemoOwnerId(name) },
+      { id, ownerId: getSeedOwnerId(getDemoOwnerEmail(name)) },
       { name, type, category, description, ecoPerk },
       now,
     ),
