@@ -11,6 +11,7 @@ import { mapStrings } from './strings/map';
 import { nearbyStrings } from './strings/nearby';
 import { offlineStrings } from './strings/offline';
 import { onboardingStrings } from './strings/onboarding';
+import { operatorStrings } from './strings/operator';
 import { operatorDashboardStrings } from './strings/operator-dashboard';
 import { placeSearchStrings } from './strings/place-search';
 import { shellStrings } from './strings/shell';
@@ -31,6 +32,7 @@ export const STRINGS_BY_NAMESPACE = {
   nearby: nearbyStrings,
   offline: offlineStrings,
   onboarding: onboardingStrings,
+  operator: operatorStrings,
   'operator-dashboard': operatorDashboardStrings,
   'place-search': placeSearchStrings,
   shell: shellStrings,
