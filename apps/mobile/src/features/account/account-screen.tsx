@@ -1,6 +1,82 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSession } from '../../state/session/use-session';
+import { ListItem } from '../../ui/list-item';
+import { Screen } from '../../ui/screen';
+import { ScreenTitle } from '../../ui/screen-title';
+import { SPACING } from '../../ui/theme/tokens';
+import { GuestCard } from './guest-card';
+import { LanguageItem } from './language-item';
+import { ListCard } from './list-card';
+import { PageItem } from './page-item';
+import { ProfileCard } from './profile-card';
+import { useSignOut } from './use-sign-out';
 
-export function AccountScreen(): ReactElement {
-  return <Text>AccountScreen</Text>;
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { user, isExpired } = useSession();
+  const signOut = useSignOut();
+
+  function openOwnListings(): void {
+    if (user) navigation.navigate('OperatorDashboard');
+    else navigation.navigate('SignIn', { intent: { kind: 'operator' } });
+  }
+
+  return (
+    <Screen>
+      <ScreenTitle title={t('title')} />
+      <ScrollView contentContainerStyle={styles.content}>
+        {user ? <ProfileCard user={user} /> : <GuestCard isExpired={isExpired} />}
+        <ListCard>
+          <ListItem
+            icon="storefront"
+            title={t('myListings')}
+            subtitle={t(user?.role === 'operator' ? 'myListingsOperatorHint' : 'myListingsHint')}
+            onPress={openOwnListings}
+          />
+          <LanguageItem />
+          <ListItem
+            icon="block"
+            title={t('blocked.title')}
+            onPress={() => navigation.navigate('BlockedOperators')}
+          />
+        </ListCard>
+        <ListCard>
+          <PageItem icon="help" title={t('support')} path="/support" />
+          <PageItem icon="description" title={t('terms')} path="/terms" />
+          <PageItem icon="shield" title={t('privacy')} path="/privacy" />
+          <ListItem
+            icon="info"
+            title={t('licences.title')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </ListCard>
+        {(user || isExpired) && (
+          <ListCard>
+            <ListItem
+              icon="logout"
+              title={t(user ? 'signOut.action' : 'signOut.clearAction')}
+              hasChevron={false}
+              onPress={signOut}
+            />
+            {user && (
+              <ListItem
+                icon="delete"
+                color="error"
+                title={t('deletion.title')}
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            )}
+          </ListCard>
+        )}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,6 +1,61 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { isApiError } from '@takeout/domain/api/api-error';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages';
+import type { RootScreenProps } from '../../services/navigation-types';
+import { useSession } from '../../state/session/use-session';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ListItem } from '../../ui/list-item';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Text } from '../../ui/text';
+import { ListCard } from './list-card';
+import { useAccountDeletion } from './use-account-deletion';
 
-export function DeleteAccountScreen(): ReactElement {
-  return <Text>DeleteAccountScreen</Text>;
+export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation('account');
+  const { getErrorMessage } = useErrorMessages();
+  const { user, isExpired } = useSession();
+  const { deleteAccount, isDeleting, error } = useAccountDeletion();
+  const header = <ScreenHeader title={t('deletion.title')} />;
+
+  // The retry of a deletion whose response was lost cannot be told from a revoked session.
+  if (isExpired) {
+    return (
+      <ScrollScreen header={header}>
+        <EmptyState
+          isInline
+          illustration="lock"
+          title={t('deletion.signedOutTitle')}
+          message={t('deletion.signedOutMessage')}
+          action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const footer = (
+    <Button
+      variant="danger"
+      label={t('deletion.action')}
+      isBusy={isDeleting}
+      onPress={deleteAccount}
+    />
+  );
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      {error && !isApiError(error, 'unauthorized') && (
+        <Banner tone="error" message={getErrorMessage(error)} />
+      )}
+      <Text variant="heading">{t('deletion.heading')}</Text>
+      <Text color="secondaryText">{t('deletion.message', { email: user?.email ?? '' })}</Text>
+      <ListCard>
+        <ListItem icon="favorite" title={t('deletion.favourites')} />
+        <ListItem icon="storefront" title={t('deletion.listings')} />
+        <ListItem icon="person" title={t('deletion.profile')} />
+      </ListCard>
+    </ScrollScreen>
+  );
 }
