@@ -38,6 +38,7 @@ export const ICON_NAMES = [
   'favorite',
   'favorite-fill',
   'flag',
+  'format_list_bulleted',
   'gavel',
   'help',
   'history',
