@@ -13,7 +13,7 @@ export type ImagePickerResult =
 export interface ImagePicker {
   /**
    * Picks from the photo library and resizes to `MAX_PHOTO_EDGE_PIXELS`. Rejects when a file cannot
-   * be read as an image. Android ignores `maxCount`, so the caller must check the number of images.
+   * be read as an image. Older Android pickers ignore `maxCount`, so the caller checks the count.
    */
   pickImages(maxCount: number): Promise<ImagePickerResult>;
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '@takeout/domain/time/clock';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
 import type {
   AppStateService,
@@ -41,6 +41,8 @@ export interface Services {
   geocoder: Geocoder;
   reverseGeocoder: ReverseGeocoder;
   placeLookup: PlaceLookup;
+  /** Provides the contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

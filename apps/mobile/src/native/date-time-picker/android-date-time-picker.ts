@@ -1,0 +1,29 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import type { DateTimePickerProps } from '../../services/date-time-picker';
+import { fromPickerDate, getPickerLimits, toPickerDate } from './picker-value';
+
+/** Uses the imperative API: the library's component resets the dialog when a callback changes. */
+export function AndroidDateTimePicker(props: DateTimePickerProps): null {
+  const { mode } = props;
+  const confirm = useEffectEvent((date: Date) => props.onConfirm(fromPickerDate(mode, date)));
+  const cancel = useEffectEvent(() => props.onCancel());
+  const getInitialOptions = useEffectEvent(() => ({
+    value: toPickerDate(mode, props.value),
+    ...getPickerLimits(props),
+  }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getInitialOptions(),
+      mode,
+      is24Hour: true,
+      onValueChange: (_event, date) => confirm(date),
+      onDismiss: () => cancel(),
+      onError: () => cancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
