@@ -5,8 +5,10 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { accountRoutes } from './features/account/account-routes';
 import { authRoutes } from './features/auth/auth-routes';
+import { favouritesRoutes } from './features/favourites/favourites-routes';
 import { listingsRoutes } from './features/listings/listings-routes';
 import { healthRoutes } from './features/maintenance/health-routes';
+import { reportRoutes } from './features/moderation/report-routes';
 import { placesRoutes } from './features/places/places-routes';
 import { webPagesRoutes } from './features/web-pages/web-pages-routes';
 import { addAuthentication } from './http/authentication';
@@ -27,6 +29,8 @@ const authenticatedRoutes: RoutePlugin = async (scope, dependencies) => {
   addAuthentication(scope, dependencies);
   scope.register(accountRoutes, dependencies);
   scope.register(listingsRoutes, dependencies);
+  scope.register(favouritesRoutes, dependencies);
+  scope.register(reportRoutes, dependencies);
   scope.register(placesRoutes, dependencies);
 };
 

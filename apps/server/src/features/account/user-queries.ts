@@ -32,13 +32,23 @@ export async function findOrCreateUser(
   return toUser(row);
 }
 
-export async function getUser(database: Queryable, userId: string): Promise<User> {
+export async function findUser(
+  database: Queryable,
+  column: 'id' | 'email',
+  value: string,
+): Promise<User | undefined> {
   const row = await database
     .selectFrom('users')
     .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createDeletedAccountError());
-  return toUser(row);
+    .where(column, '=', value)
+    .executeTakeFirst();
+  return row && toUser(row);
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  const user = await findUser(database, 'id', userId);
+  if (!user) throw createDeletedAccountError();
+  return user;
 }
 
 export async function updateUser(

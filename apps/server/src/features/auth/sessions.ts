@@ -88,3 +88,7 @@ export async function deleteSession(database: Queryable, refreshToken: string): 
     .where('refreshTokenHash', '=', hashToken(refreshToken))
     .execute();
 }
+
+export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/database';
 import { FAILURE_WINDOW_MS, MAIL_WINDOW_MS } from '../auth/sign-in-limits';
+import { deleteExpiredListingRows } from '../listings/delete-expired-rows';
 
 /** Only frees space: every query that reads these rows checks their time itself. */
 export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
@@ -12,4 +13,5 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
     .execute();
   await database.deleteFrom('accessTokens').where('expiresAt', '<=', now).execute();
   await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+  await deleteExpiredListingRows(database, now);
 }
