@@ -18,8 +18,6 @@ const MIGRATION_DIRECTORY = path.join(
   '../../../src/database/migrations',
 );
 
-const serverUrl = loadDevConfig().databaseUrl;
-
 function createDatabaseName() {
   return `takeout_test_${randomBytes(8).toString('hex')}`;
 }
@@ -34,7 +32,7 @@ function getTemplateName() {
 }
 
 /** Migrates under a temporary name, so that a failed migration leaves no template. */
-async function createTemplateIfMissing(client: pg.Client, templateName: string) {
+async function createTemplateIfMissing(client: pg.Client, serverUrl: string, templateName: string) {
   await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
   if (!(await hasDatabase(client, templateName))) {
     const temporaryName = createDatabaseName();
@@ -47,11 +45,14 @@ async function createTemplateIfMissing(client: pg.Client, templateName: string) 
 }
 
 /** Creates a throwaway database with every table and no rows, or with no tables at all. */
-export async function createTestDatabase({ isMigrated = true } = {}) {
+export async function createTestDatabase({
+  isMigrated = true,
+  serverUrl = loadDevConfig().databaseUrl,
+} = {}) {
   const name = createDatabaseName();
   await withMaintenanceClient(serverUrl, async (client) => {
     const templateName = isMigrated ? getTemplateName() : 'template0';
-    await createTemplateIfMissing(client, templateName);
+    await createTemplateIfMissing(client, serverUrl, templateName);
     await client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   });
   const url = replaceDatabaseName(serverUrl, name);
