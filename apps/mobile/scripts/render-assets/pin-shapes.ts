@@ -7,7 +7,7 @@ import { drawSymbol } from './material-symbols';
 const { surface, text, eco, accent } = LIGHT_COLORS;
 const OUTLINE = `stroke="${surface}" stroke-width="2" filter="url(#shadow)"`;
 
-export const SHADOW_FILTER = `<filter id="shadow" x="-30%" y="-30%" width="160%" height="160%"><feDropShadow dy="1" stdDeviation="1.2" flood-opacity="0.35"/></filter>`;
+export const SHADOW_FILTER = `<filter id="shadow" x="-30%" y="-30%" width="160%" height="160%"><feDropShadow dx="0" dy="1" stdDeviation="1.2" flood-opacity="0.35"/></filter>`;
 
 export function drawListingPin({ category, type, ecoBox }: ListingPinSpec): string {
   const { color, icon } = CATEGORY_STYLES[category ?? 'other'];

@@ -24,7 +24,7 @@ const EMOJI_BY_NAME = {
   ramen: 'steaming-bowl',
   riceBall: 'rice-ball',
   search: 'magnifying-glass-tilted-left',
-  shop: 'convenience-store',
+  shop: 'red-paper-lantern',
   sushi: 'sushi',
   truck: 'delivery-truck',
   warning: 'construction',

@@ -1,3 +1,22 @@
 import { defineStrings } from '../define-strings';
 
-export const listingStrings = defineStrings({ en: {}, ja: {} });
+export const listingStrings = defineStrings({
+  en: {
+    ecoBox: 'Eco box',
+    walk: '{{minuteCount, number}} min walk',
+    walkShort: '{{minuteCount, number}} min',
+    atStop: 'At {{placeName}}',
+    today: 'Today',
+    cancelled: 'Cancelled',
+    ended: 'Ended',
+  },
+  ja: {
+    ecoBox: 'エコボックス',
+    walk: '徒歩{{minuteCount, number}}分',
+    walkShort: '徒歩{{minuteCount, number}}分',
+    atStop: '{{placeName}}に出店',
+    today: '今日',
+    cancelled: '中止',
+    ended: '終了',
+  },
+});
