@@ -33,7 +33,7 @@ async function startDevelopment(): Promise<void> {
       },
       {
         name: 'preview',
-        command: `${EXPO_START} --web --port ${PREVIEW_PORT}`,
+        command: `npm run --silent write-public-files && ${EXPO_START} --web --port ${PREVIEW_PORT}`,
         cwd: 'apps/preview',
         env: apiEnvironment,
       },

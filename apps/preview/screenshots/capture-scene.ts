@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { insertListings } from '@takeout/server/src/features/listings/insert-listings';
+import type { ApiServer } from '../harness/api-server';
+import { createAppPage } from '../harness/app-page';
+import type { PreviewHost } from '../harness/preview-host';
+import type { Scene, SceneContext } from './scene';
+import type { Variant } from './variants';
+import { waitUntilIdle } from './wait-until-idle';
+
+const PIXEL_RATIO = 2;
+
+export interface Capture {
+  /** The screen as a PNG. After a failure, it shows where the scene stopped. */
+  image: Buffer;
+  errors: unknown[];
+}
+
+async function playScene(scene: Scene, context: SceneContext): Promise<void> {
+  const { api, account } = context;
+  const listings = (scene.buildListings?.() ?? []).map((listing) => ({
+    ...listing,
+    ownerId: account.user.id,
+  }));
+  if (listings.length > 0) await insertListings(api.database, listings, api.clock.now());
+
+  const preparedOptions = await scene.prepare?.(context);
+  await context.launch({
+    ...scene,
+    account: scene.signIn ? account : undefined,
+    ...preparedOptions,
+  });
+  await scene.run?.(context);
+  // The pointer would otherwise leave a hover state that a phone does not have.
+  await context.page.mouse.move(0, 0);
+  await context.waitUntilIdle();
+}
+
+export async function captureScene(
+  host: PreviewHost,
+  api: ApiServer,
+  scene: Scene,
+  variant: Variant,
+): Promise<Capture> {
+  const existingEmail = typeof scene.signIn === 'string' ? scene.signIn : undefined;
+  const account = await api.signIn(existingEmail ?? `aki.${randomUUID().slice(0, 4)}@example.com`);
+  const app = await createAppPage(host, api, {
+    ...variant,
+    height: scene.height ?? variant.height,
+    pixelRatio: PIXEL_RATIO,
+  });
+  const context = {
+    ...app,
+    api,
+    account,
+    language: variant.language,
+    waitUntilIdle: () => waitUntilIdle(app),
+  };
+
+  const errors: unknown[] = app.errors;
+  await playScene(scene, context).catch((error: unknown) => errors.push(error));
+  const image = await app.page.screenshot({ animations: 'disabled' });
+  await app.close();
+  if (!existingEmail) await account.delete('/me');
+  return { image, errors };
+}

@@ -1,0 +1,117 @@
+:root {
+  color-scheme: light dark;
+  font-family: 'Noto Sans JP', sans-serif;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+.phone-frame {
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  margin: auto;
+  border: 6px solid #333;
+  border-radius: 48px;
+}
+
+/* The status bar and home indicator show where content would collide with them. */
+.ready::before,
+.ready::after {
+  position: fixed;
+  z-index: 10000;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.ready::before {
+  content: attr(data-time);
+  top: 14px;
+  left: 32px;
+  color: #fff;
+  font-size: 16px;
+  font-weight: 700;
+}
+
+.ready::after {
+  content: '';
+  inset: auto calc(50% - 67px) 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: #fff;
+}
+
+.toast {
+  position: fixed;
+  z-index: 10001;
+  inset: 52px 16px auto;
+  width: fit-content;
+  margin: auto;
+  padding: 12px 22px;
+  border-radius: 24px;
+  background: light-dark(#fff, #3a3a3c);
+  box-shadow: 0 6px 24px #0003;
+  font-size: 14px;
+  font-weight: 700;
+  pointer-events: none;
+}
+
+.toast.success::before {
+  content: '✓ ' / '';
+  color: #34a853;
+}
+
+.toast.error::before {
+  content: '✕ ' / '';
+  color: #ff453a;
+}
+
+dialog {
+  width: 250px;
+  padding: 20px;
+  border: 0;
+  border-radius: 28px;
+  background: light-dark(#f5f5f5, #2c2c2e);
+}
+
+dialog::backdrop {
+  background: #0006;
+}
+
+dialog form {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+
+dialog :is(h2, p, input) {
+  grid-column: span 2;
+  margin: 0;
+  font-size: 17px;
+}
+
+dialog p {
+  margin-bottom: 8px;
+  font-size: 14px;
+  white-space: pre-line;
+}
+
+dialog :is(button, input) {
+  min-height: 48px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 24px;
+  outline: none;
+  background: #8883;
+  font: inherit;
+}
+
+dialog .destructive {
+  color: light-dark(#d70015, #ff6961);
+}
