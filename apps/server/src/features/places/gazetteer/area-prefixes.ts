@@ -1,0 +1,66 @@
+import { toPlaceKey } from '@takeout/domain/places/place-key';
+import { getGazetteer } from './gazetteer';
+import { isInsideAreas, type RankedPlace } from './gazetteer-entry';
+
+const MIN_AREA_NAME_LENGTH = 2;
+const MAX_AREA_NAME_LENGTH = 30;
+const COUNTRY_AND_POSTAL_CODE =
+  /^日本[、,\s]|[,\s]Japan$|〒|(?<![\d-])\d{3}[\p{Pd}−ー]?\d{4}(?![\d-])/giu;
+const LEADING_SEPARATORS = /^[\s,、-]+/;
+/** Tests the two characters around a position. A name cannot end inside a Latin word. */
+const INVALID_NAME_END = /^([\s,、-]|\p{sc=Latin}{2})/u;
+
+/** A text divided into the area that it starts with and the rest. */
+export interface AreaSplit {
+  /** Every area of that name, since 府中市 and 中央区 are ambiguous. Empty for the whole text. */
+  areas: RankedPlace[];
+  areaText: string;
+  rest: string;
+}
+
+/** Normalises widths, and removes the postal code and country of a pasted address. */
+export function cleanAddress(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(COUNTRY_AND_POSTAL_CODE, ' ')
+    .replace(LEADING_SEPARATORS, '')
+    .trim();
+}
+
+function splitOnce(parent: AreaSplit): AreaSplit[] {
+  const text = parent.rest;
+  const splits: AreaSplit[] = [];
+  const maxLength = Math.min(text.length, MAX_AREA_NAME_LENGTH);
+  for (let length = maxLength; length >= MIN_AREA_NAME_LENGTH; length--) {
+    if (INVALID_NAME_END.test(text.slice(length - 1, length + 1))) continue;
+    const areaText = text.slice(0, length);
+    const areas = getGazetteer()
+      .findAreas(toPlaceKey(areaText))
+      .filter((area) => isInsideAreas(area, parent.areas));
+    // 横浜市 is not also 横浜 followed by 市.
+    const isShorterSpelling = splits.some((split) =>
+      split.areas.some((area) => areas.includes(area)),
+    );
+    if (areas.length === 0 || isShorterSpelling) continue;
+    splits.push({ areas, areaText, rest: text.slice(length).replace(LEADING_SEPARATORS, '') });
+  }
+  return splits;
+}
+
+function splitRepeatedly(split: AreaSplit): AreaSplit[] {
+  return [split, ...splitOnce(split).flatMap(splitRepeatedly)];
+}
+
+/** Returns the whole text, then the text after each of its leading prefecture, city and ward. */
+export function splitAreaPrefixes(text: string): AreaSplit[] {
+  return splitRepeatedly({ areas: [], areaText: '', rest: text });
+}
+
+/** Splits `address` after the last area that it names in full. */
+export function splitAddress(address: string): AreaSplit {
+  return splitAreaPrefixes(cleanAddress(address)).reduce((best, split) =>
+    /[都道府県市区町村]$/.test(split.areaText) && split.rest.length < best.rest.length
+      ? split
+      : best,
+  );
+}
