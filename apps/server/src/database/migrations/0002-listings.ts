@@ -37,6 +37,8 @@ async function createSourceTables(database: Kysely<unknown>): Promise<void> {
       is_suspended boolean NOT NULL,
       sold_out_until timestamptz,
       updated_at timestamptz NOT NULL,
+      name_key text COLLATE "C" NOT NULL,
+      address_key text COLLATE "C",
       creation_order bigint GENERATED ALWAYS AS IDENTITY,
       CHECK ((lat IS NULL) = (lng IS NULL))
     );

@@ -9,6 +9,9 @@ type ChildField = 'menu' | 'stops' | 'closures' | 'photos';
 interface ListingTable extends Omit<Listing, ChildField | 'soldOutUntil' | 'updatedAt'> {
   soldOutUntil: ColumnType<Date | null, string | null, string | null>;
   updatedAt: ColumnType<Date, string, string>;
+  /** Search keys, from `getListingKeys`. */
+  nameKey: string;
+  addressKey: string | null;
   creationOrder: GeneratedAlways<string>;
 }
 

@@ -2,10 +2,11 @@ import type { Listing } from '@takeout/domain/listing/listing';
 import type { ScheduleStop } from '@takeout/domain/stops/schedule-stop';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../../database/tables';
+import { getListingKeys } from '../places/listing-keys';
 
 export function toListingRow(listing: Listing): Insertable<Tables['listings']> {
   const { menu, stops, closures, photos, ...row } = listing;
-  return row;
+  return { ...row, ...getListingKeys(listing) };
 }
 
 export function toStopRow({ start, end, ...stop }: ScheduleStop): Tables['stops'] {

@@ -7,7 +7,7 @@ import type { Tables } from '../../database/tables';
 type ListingRow = Selectable<Tables['listings']> &
   Pick<Listing, 'menu' | 'stops' | 'closures' | 'photos'>;
 
-function toListing({ creationOrder, ...row }: ListingRow): Listing {
+function toListing({ creationOrder, nameKey, addressKey, ...row }: ListingRow): Listing {
   return {
     ...row,
     soldOutUntil: row.soldOutUntil?.toISOString() ?? null,

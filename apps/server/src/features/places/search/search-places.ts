@@ -1,0 +1,51 @@
+import type { Coordinates } from '@takeout/domain/geo/coordinates';
+import type { Place, PlaceQuery } from '@takeout/domain/places/place';
+import type { Queryable } from '../../../database/database';
+import { getFullName, type RankedPlace } from '../gazetteer/gazetteer-entry';
+import { EXACT_MATCH_POINTS, getNearnessPoints, getOrigin, selectBest } from '../ranking';
+import { findAddressMatches } from './address-matches';
+import { findGazetteerMatches } from './gazetteer-matches';
+import { keepLongestMatches, type PlaceMatch } from './place-match';
+import { getSearchTerms } from './search-terms';
+import { findTownMatches } from './town-matches';
+
+const POINTS_BY_MATCH_KIND = { exact: EXACT_MATCH_POINTS, completion: 0, partial: -70 };
+const APPROXIMATE_MATCH_POINTS = -15;
+/** A name with more text after it is an address, which means the town and not its station. */
+const PARTIAL_STATION_POINTS = -50;
+
+function getPoints(match: PlaceMatch, origin: Coordinates | null): number {
+  const { place, kind, isApproximate } = match;
+  return (
+    POINTS_BY_MATCH_KIND[kind] +
+    (isApproximate ? APPROXIMATE_MATCH_POINTS : 0) +
+    (kind === 'partial' && place.placeType === 'station' ? PARTIAL_STATION_POINTS : 0) +
+    place.importance +
+    getNearnessPoints(place, origin)
+  );
+}
+
+function toPlace(place: RankedPlace): Place {
+  const { name, city, lat, lng, placeType, romanizedName, romanizedCity } = place;
+  return { name, city, country: 'Japan', lat, lng, placeType, romanizedName, romanizedCity };
+}
+
+/** Ranks areas, stations, towns and shop addresses by match, importance and nearness. */
+export async function searchPlaces(database: Queryable, query: PlaceQuery): Promise<Place[]> {
+  const origin = getOrigin(query);
+  const nameMatches: PlaceMatch[] = [];
+  const addressMatches: PlaceMatch[] = [];
+  for (const term of getSearchTerms(query.q)) {
+    const [towns, addresses] = await Promise.all([
+      findTownMatches(database, term, origin, query.limit),
+      findAddressMatches(database, term, origin, query.limit),
+    ]);
+    nameMatches.push(...findGazetteerMatches(term), ...towns);
+    addressMatches.push(...addresses);
+  }
+  const scoredPlaces = [...keepLongestMatches(nameMatches), ...addressMatches].map((match) => ({
+    item: match.place,
+    points: getPoints(match, origin),
+  }));
+  return selectBest(scoredPlaces, query.limit, getFullName).map(toPlace);
+}
