@@ -1,3 +1,56 @@
 import { defineStrings } from '../define-strings';
 
-export const placeSearchStrings = defineStrings({ en: {}, ja: {} });
+export const placeSearchStrings = defineStrings({
+  en: {
+    title: 'Search for a place',
+    placeholder: 'Station, area or address',
+    useMyLocation: 'Use my location',
+    locating: 'Finding your location…',
+    recent: 'Recent',
+    clearRecent: 'Clear recent places',
+    introTitle: 'Where are you eating?',
+    introHint: 'Type a station, area or address, in English or Japanese.',
+    noMatch: 'No places found',
+    noMatchHint: 'Check the spelling, or try a nearby station.',
+    unavailable: 'Search unavailable',
+    unavailableHint: 'Check your connection and try again.',
+    placeType: {
+      prefecture: 'Prefecture',
+      municipality: 'Area',
+      station: 'Station',
+      town: 'Neighbourhood',
+      address: 'Address',
+    },
+    locationFailure: {
+      denied: 'Location is off for this app. You can allow it in Settings.',
+      no_fix: 'We couldn’t find your location. Check that location is on, then try again.',
+      outside_japan: 'You seem to be outside Japan. Takeout Finder covers Japan only.',
+    },
+  },
+  ja: {
+    title: '場所を検索',
+    placeholder: '駅名・地名・住所で検索',
+    useMyLocation: '現在地を使う',
+    locating: '現在地を確認中…',
+    recent: '最近の場所',
+    clearRecent: '最近の場所をクリア',
+    introTitle: 'どこで探しますか？',
+    introHint: '駅名・地名・住所を入力してください。ひらがなやローマ字でも探せます。',
+    noMatch: '場所が見つかりません',
+    noMatchHint: '入力内容を確認するか、近くの駅名でお試しください。',
+    unavailable: '検索を利用できません',
+    unavailableHint: '通信環境を確認して、もう一度お試しください。',
+    placeType: {
+      prefecture: '都道府県',
+      municipality: '市区町村',
+      station: '駅',
+      town: '町名',
+      address: '住所',
+    },
+    locationFailure: {
+      denied: '位置情報の利用が許可されていません。設定から許可できます。',
+      no_fix: '現在地を取得できませんでした。位置情報がオンか確認して、もう一度お試しください。',
+      outside_japan: '現在地が日本国外のようです。このアプリは日本国内のみ対応しています。',
+    },
+  },
+});
