@@ -2,7 +2,7 @@ import { userPatchSchema } from '@takeout/domain/account/user';
 import { parseInput } from '@takeout/domain/api/api-error';
 import { isPubliclyVisible } from '@takeout/domain/listing/listing';
 import { toListingDetail } from '@takeout/domain/listing/listing-responses';
-import { getPublicListing, listOwnListings } from './listing-access';
+import { getVisibleListing, listOwnListings } from './listing-access';
 import { getIdParameter, requireUser, type Routes } from './router';
 import { deleteListing } from './server-state';
 
@@ -41,10 +41,10 @@ export const accountRoutes: Routes = {
   'PUT /favourites/:id': (context) => {
     const { favourites } = context.state;
     const userId = requireUser(context).id;
-    const listingId = getIdParameter(context);
-    if (favourites.some((other) => other.userId === userId && other.listingId === listingId))
-      return;
-    favourites.push({ userId, listingId: getPublicListing(context).id });
+    const listingId = getVisibleListing(context).id;
+    if (!favourites.some((other) => other.userId === userId && other.listingId === listingId)) {
+      favourites.push({ userId, listingId });
+    }
   },
 
   'DELETE /favourites/:id': (context) => {

@@ -18,7 +18,7 @@ export const authRoutes: Routes = {
     const { email, locale } = parseInput(codeRequestSchema, body);
     const last = state.sentCodes.findLast((sent) => sent.email === email);
     const elapsedMs = now.getTime() - (last?.sentAt.getTime() ?? 0);
-    if (last && !last.isUsed && elapsedMs < RESEND_INTERVAL_SECONDS * 1000) return;
+    if (last && elapsedMs < RESEND_INTERVAL_SECONDS * 1000) return;
     const code = String(FIRST_CODE + state.sentCodes.length);
     state.sentCodes.push({ email, locale, code, sentAt: now, failureCount: 0, isUsed: false });
   },
@@ -31,7 +31,10 @@ export const authRoutes: Routes = {
       throw new ApiError('code_expired', 'The code is expired, used or was never sent');
     }
     if (sent.failureCount >= MAX_ATTEMPTS_PER_CODE) {
-      throw new ApiError('too_many_attempts', 'The code has no attempts left');
+      const retryAfterSeconds = Math.max(1, Math.ceil(RESEND_INTERVAL_SECONDS - elapsedMs / 1000));
+      throw new ApiError('too_many_attempts', 'The code has no attempts left', {
+        retryAfterSeconds,
+      });
     }
     if (sent.code !== code) {
       sent.failureCount++;

@@ -1,5 +1,9 @@
-import { ApiError } from '@takeout/domain/api/api-error';
-import { isPubliclyVisible, type Listing } from '@takeout/domain/listing/listing';
+import type { Listing } from '@takeout/domain/listing/listing';
+import {
+  assertCanRead,
+  assertCanWrite,
+  createListingNotFoundError,
+} from '@takeout/domain/listing/listing-access';
 import { toListingDetail } from '@takeout/domain/listing/listing-responses';
 import { assertPublishingRules } from '@takeout/domain/listing/publishing';
 import { getIdParameter, requireUser, type RouteContext } from './router';
@@ -9,25 +13,24 @@ export function listOwnListings(context: RouteContext): Listing[] {
   return [...context.state.listings.values()].filter(({ ownerId }) => ownerId === user.id);
 }
 
-/** Returns a listing that is public, or that belongs to the caller. */
-export function getVisibleListing(context: RouteContext): Listing {
+function getListing(context: RouteContext): Listing {
   const id = getIdParameter(context);
   const listing = context.state.listings.get(id);
-  if (listing && (isPubliclyVisible(listing) || listing.ownerId === context.user?.id)) {
-    return listing;
-  }
-  throw new ApiError('listing_not_found', `Listing ${id} does not exist or is not published`);
+  if (!listing) throw createListingNotFoundError(id);
+  return listing;
 }
 
-export function getPublicListing(context: RouteContext): Listing {
-  return getVisibleListing({ ...context, user: undefined });
+export function getVisibleListing(context: RouteContext): Listing {
+  const listing = getListing(context);
+  assertCanRead(listing, context.user?.id ?? null);
+  return listing;
 }
 
 export function getOwnListing(context: RouteContext): Listing {
   const user = requireUser(context);
-  const listing = getVisibleListing(context);
-  if (listing.ownerId === user.id) return listing;
-  throw new ApiError('not_owner', `Listing ${listing.id} belongs to another user`);
+  const listing = getListing(context);
+  assertCanWrite(listing, user.id);
+  return listing;
 }
 
 /** Builds an owner-only handler that saves the returned changes and responds with the detail. */

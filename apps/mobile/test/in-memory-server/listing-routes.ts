@@ -15,7 +15,6 @@ import { reportInputSchema } from '@takeout/domain/moderation/report';
 import {
   createWriteHandler,
   getOwnListing,
-  getPublicListing,
   getVisibleListing,
   listOwnListings,
 } from './listing-access';
@@ -70,7 +69,7 @@ export const listingRoutes: Routes = {
   'PUT /listings/:id/reports/:reportId': (context) => {
     context.state.reports.set(getIdParameter(context, 'reportId'), {
       ...parseInput(reportInputSchema, context.body),
-      listingId: getPublicListing(context).id,
+      listingId: getVisibleListing(context).id,
     });
   },
 };

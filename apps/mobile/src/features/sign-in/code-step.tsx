@@ -10,6 +10,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { CodeInput } from './code-input';
 import { CodeActions } from './code-actions';
 import type { PendingSignIn } from './pending-sign-in';
+import { classifyFailure } from './sign-in-failure';
 import { useCodeEntry } from './use-code-entry';
 import { useCodeRequest, type SentCode } from './use-code-request';
 import { useFailureMessage } from './use-failure-message';
@@ -32,6 +33,7 @@ export function CodeStep(props: CodeStepProps): ReactNode {
   const { toast } = useServices();
   const entry = useCodeEntry(email, props.onVerified);
   const codeRequest = useCodeRequest();
+  const failure = entry.error && classifyFailure(entry.error);
   const failureMessage = useFailureMessage(codeRequest.error ?? entry.error);
 
   function enterDigits(digits: string): void {
@@ -65,18 +67,18 @@ export function CodeStep(props: CodeStepProps): ReactNode {
       <View style={styles.entry}>
         <CodeInput
           digits={entry.digits}
-          isInvalid={entry.recovery === 'retype' || entry.recovery === 'newCode'}
+          isInvalid={failure !== null && failure !== 'unavailable'}
           onChange={enterDigits}
         />
         <FieldError message={failureMessage} />
-        {entry.recovery === 'retry' && (
+        {failure === 'unavailable' && (
           <Button label={t('tryAgain')} onPress={() => enterDigits(entry.digits)} />
         )}
         <CodeActions
           sentAtMs={sentAtMs}
           isVerifying={entry.isVerifying}
           isResending={codeRequest.isPending}
-          needsNewCode={entry.recovery === 'newCode'}
+          needsNewCode={failure === 'expiredCode' || failure === 'exhaustedCode'}
           onResend={resendCode}
           onChangeEmail={props.onChangeEmail}
         />

@@ -29,7 +29,7 @@ export const signInStrings = defineStrings({
     signedIn: 'Signed in',
     failure: {
       unavailable: 'Sign-in unavailable, try again',
-      tooManyAttempts: 'Too many attempts. Ask for a new code.',
+      exhaustedCode: 'Too many attempts. Ask for a new code.',
       waitMinutes_one: 'Too many attempts. Try again in {{count}} minute.',
       waitMinutes_other: 'Too many attempts. Try again in {{count}} minutes.',
       waitHours_one: 'Too many attempts. Try again in {{count}} hour.',
@@ -64,7 +64,7 @@ export const signInStrings = defineStrings({
     signedIn: 'ログインしました',
     failure: {
       unavailable: '現在ログインできません。もう一度お試しください。',
-      tooManyAttempts: '入力回数が上限に達しました。コードを再送信してください。',
+      exhaustedCode: '入力回数が上限に達しました。コードを再送信してください。',
       waitMinutes_one: '試行回数が上限に達しました。{{count}}分後にお試しください。',
       waitMinutes_other: '試行回数が上限に達しました。{{count}}分後にお試しください。',
       waitHours_one: '試行回数が上限に達しました。{{count}}時間後にお試しください。',
