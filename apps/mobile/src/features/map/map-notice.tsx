@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../state/connectivity';
+import { useLocationActions } from '../../state/location/use-location-actions';
+import { useReferencePoint } from '../../state/location/use-reference-point';
+import { EmptyNotice } from './empty-notice';
+import { NoticeCard } from './notice-card';
+import type { MapModel } from './use-map-model';
+
+/** Says why there are no pins. It makes way once the user has moved the map to look elsewhere. */
+export function MapNotice({ model }: { model: MapModel }): ReactNode {
+  const { t } = useTranslation(['map', 'place-search', 'common', 'errors']);
+  const navigation = useNavigation();
+  const referencePoint = useReferencePoint();
+  const { openSettings } = useLocationActions();
+  const isOffline = useIsOffline();
+  const { areaSearch, results } = model;
+
+  if (areaSearch.canSearchArea) return null;
+  if (!areaSearch.area && referencePoint.kind === 'unavailable') {
+    const settingsAction = { label: t('common:openSettings'), onPress: openSettings };
+    return (
+      <NoticeCard
+        illustration={referencePoint.reason === 'outside_japan' ? 'japan' : 'location'}
+        title={t(`noReferencePoint.${referencePoint.reason}`)}
+        message={t('noReferencePoint.hint')}
+        action={{
+          label: t('place-search:title'),
+          onPress: () => navigation.navigate('PlaceSearch'),
+        }}
+        secondaryAction={referencePoint.reason === 'denied' ? settingsAction : undefined}
+      />
+    );
+  }
+  if (results.status === 'error') {
+    return (
+      <NoticeCard
+        illustration={isOffline ? 'offline' : 'warning'}
+        title={t('common:loadFailed')}
+        message={t(isOffline ? 'errors:connection' : 'errors:api.service_unavailable')}
+        action={{ label: t('common:retry'), onPress: results.refresh, isBusy: results.isFetching }}
+      />
+    );
+  }
+  if (results.status === 'ready' && results.listings.length === 0) {
+    return <EmptyNotice isSearchedArea={areaSearch.searchedArea !== null} />;
+  }
+  return null;
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useMapListings, type MapListings } from '../../state/listings/use-map-listings';
+import { useReferencePosition } from '../../state/location/use-reference-point';
+import { getOverviewRadiusMeters } from './map-framing';
+import { isPlaced, type PlacedListing } from './pin-groups';
+import { useAreaSearch, type AreaSearch } from './use-area-search';
+import { useMapCamera, type MapCameraState } from './use-map-camera';
+import { useMapSelection, type MapSelection } from './use-map-selection';
+
+export interface MapModel {
+  areaSearch: AreaSearch;
+  results: MapListings;
+  listings: PlacedListing[];
+  selection: MapSelection;
+  camera: MapCameraState;
+}
+
+/** Connects the queried area, its results, the selection and the camera. */
+export function useMapModel(bottomPadding: number): MapModel {
+  const areaSearch = useAreaSearch();
+  const { area, isFollowing } = areaSearch;
+  const results = useMapListings(area, useReferencePosition());
+  const listings = useMemo(() => results.listings.filter(isPlaced), [results.listings]);
+  const selection = useMapSelection(listings);
+  const camera = useMapCamera({
+    overviewCenter: isFollowing ? area : null,
+    overviewRadiusMeters:
+      area && results.status !== 'loading' ? getOverviewRadiusMeters(area, listings) : null,
+    selectedPosition: isFollowing ? null : selection.position,
+    bottomPadding,
+  });
+  return { areaSearch, results, listings, selection, camera };
+}
