@@ -92,6 +92,7 @@ export const ICON_NAMES = [
   'train',
   'tune',
   'undo',
+  'vertical_align_top',
   'visibility',
   'visibility_off',
   'warning',
