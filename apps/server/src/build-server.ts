@@ -1,5 +1,4 @@
 import fastifyCompress from '@fastify/compress';
-import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
@@ -17,7 +16,7 @@ import { RequestLogController, type LoggerOptions } from './http/logging';
 import { addOpenApi } from './http/openapi';
 import { addRateLimit } from './http/rate-limit';
 import type { RoutePlugin } from './http/route-plugin';
-import { SECURITY_HEADER_OPTIONS } from './http/security-headers';
+import { setSecurityHeaders } from './http/security-headers';
 import { compileValidator } from './http/validation';
 
 const MAX_BODY_BYTES = 512 * 1024;
@@ -61,7 +60,7 @@ export function buildServer(
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
-  server.register(fastifyHelmet, SECURITY_HEADER_OPTIONS);
+  server.addHook('onRequest', setSecurityHeaders);
   server.register(fastifyCompress, { globalDecompression: false });
   server.register(allRoutes, dependencies);
   return server;

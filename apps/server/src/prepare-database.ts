@@ -1,6 +1,5 @@
 import { withDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
-import { loadBundledGazetteer } from './features/places/load-bundled-gazetteer';
 import { createConnectionError } from './setup-error';
 
 /** Uses connections of its own, because the statement timeout of the API would cancel long steps. */
@@ -10,6 +9,5 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
       throw createConnectionError(databaseUrl, error);
     });
     await migrateDatabase(database);
-    await loadBundledGazetteer(database);
   });
 }

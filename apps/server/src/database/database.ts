@@ -11,7 +11,7 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 /** The database or one of its transactions. Query functions take it as their first parameter. */
 export type Queryable = Kysely<Tables>;
 
-/** Kysely, plus its pool for what Kysely lacks: prepared statements and COPY. */
+/** Kysely, plus its pool for what Kysely lacks: prepared statements. */
 export class Database extends Kysely<Tables> {
   readonly pool: pg.Pool;
 

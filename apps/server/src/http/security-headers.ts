@@ -1,20 +1,27 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
 
-export const SECURITY_HEADER_OPTIONS: FastifyHelmetOptions = {
-  // The web pages have inline styles, photos and one form. Nothing may run a script.
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'none'"],
-      imgSrc: ["'self'", 'data:'],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      formAction: ["'self'"],
-      baseUri: ["'none'"],
-      frameAncestors: ["'none'"],
-    },
-  },
-  // Link previews on other sites show the photos.
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  // Other hosts of the deployer's domain may not have TLS.
-  strictTransportSecurity: { includeSubDomains: false },
+/** The web pages have inline styles, photos and one form. Nothing may run a script. */
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "img-src 'self' data:",
+  "style-src 'self' 'unsafe-inline'",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const SECURITY_HEADERS = {
+  'content-security-policy': CONTENT_SECURITY_POLICY,
+  'cross-origin-opener-policy': 'same-origin',
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+  // A route whose response is public replaces this.
+  'cache-control': 'no-store',
+};
+
+export const setSecurityHeaders: onRequestHookHandler = (_request, reply, done) => {
+  reply.headers(SECURITY_HEADERS);
+  done();
 };

@@ -8,6 +8,7 @@ it('sends security headers', async () => {
   const { headers } = await guest.get('/health');
 
   expect(headers).toMatchObject({
+    'cache-control': 'no-store',
     'content-security-policy': expect.stringContaining("default-src 'none'"),
     'strict-transport-security': 'max-age=31536000',
     'x-content-type-options': 'nosniff',

@@ -2,7 +2,6 @@ import { buildShop, buildTruck } from '@takeout/domain/test/factories';
 import fc from 'fast-check';
 import type { RouteOptions } from 'fastify';
 import { afterAll, describe, expect, it } from 'vitest';
-import { loadBundledGazetteer } from '../../src/features/places/load-bundled-gazetteer';
 import { addOwnedListings } from '../support/listing-fixtures';
 import { createTestServer } from '../support/test-server';
 import { getMalformedRequests, toInjectOptions } from './malformed-requests';
@@ -12,7 +11,6 @@ const TOTAL_REQUEST_COUNT = 10_000;
 
 const testServer = await createTestServer();
 afterAll(testServer.close);
-await loadBundledGazetteer(testServer.database);
 const routes = await listRoutes(testServer.server);
 
 /** Each test gets an owner and a listing of its own, because some routes delete them. */
