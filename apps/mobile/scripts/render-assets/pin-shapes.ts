@@ -3,8 +3,8 @@ import type { ListingPinSpec } from '../../src/ui/pin-specs';
 import { LIGHT_COLORS } from '../../src/ui/theme/colors';
 import { drawSymbol } from './material-symbols';
 
-// Listing and cluster pins are drawn on a 48 × 48 grid, and the draggable pin on 40 × 52.
-const { surface, text, eco, accent } = LIGHT_COLORS;
+// Pins are drawn on a 48 × 48 grid.
+const { surface, text, eco } = LIGHT_COLORS;
 const OUTLINE = `stroke="${surface}" stroke-width="2" filter="url(#shadow)"`;
 
 export const SHADOW_FILTER = `<filter id="shadow" x="-30%" y="-30%" width="160%" height="160%"><feDropShadow dx="0" dy="1" stdDeviation="1.2" flood-opacity="0.35"/></filter>`;
@@ -30,9 +30,4 @@ export function drawClusterPin(count: number): string {
   const fontSize = 19 - label.length * 2;
   return `<circle cx="24" cy="24" r="${count < 10 ? 17 : 19}" fill="${text}" ${OUTLINE}/>
     <text x="24" y="${24 + fontSize * 0.37}" text-anchor="middle" font-family="Noto Sans CJK JP, sans-serif" font-weight="700" font-size="${fontSize}" fill="${surface}">${label}</text>`;
-}
-
-export function drawDraggablePin(): string {
-  return `<path d="M20 50C13 40 4 31 4 20a16 16 0 0 1 32 0c0 11-9 20-16 30Z" fill="${accent}" stroke-linejoin="round" ${OUTLINE}/>
-    <circle cx="20" cy="20" r="6" fill="${surface}"/>`;
 }

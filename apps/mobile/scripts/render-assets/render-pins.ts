@@ -9,7 +9,7 @@ import {
   type ListingPinSpec,
 } from '../../src/ui/pin-specs';
 import { resetAssetDirectory, writeImageModule } from './asset-files';
-import { drawClusterPin, drawDraggablePin, drawListingPin, SHADOW_FILTER } from './pin-shapes';
+import { drawClusterPin, drawListingPin, SHADOW_FILTER } from './pin-shapes';
 
 const SUFFIX_BY_SCALE = new Map([
   [1, ''],
@@ -46,11 +46,7 @@ function listPins(): Pin[] {
     shape: drawClusterPin(count),
     size: PIN_SIZES.cluster,
   }));
-  return [
-    ...listingPins,
-    ...clusterPins,
-    { name: 'draggable', shape: drawDraggablePin(), size: PIN_SIZES.draggable },
-  ];
+  return [...listingPins, ...clusterPins];
 }
 
 function createPinSvg({ shape, size, zoom = 1 }: Pin, scale: number): string {

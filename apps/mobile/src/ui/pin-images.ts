@@ -1,8 +1,6 @@
 import { PIN_IMAGES } from '../../assets/pins/images';
 import { CLUSTER_COUNT_STEPS, getListingPinName, type ListingPinSpec } from './pin-specs';
 
-export const DRAGGABLE_PIN_IMAGE = PIN_IMAGES.draggable;
-
 export function getListingPinImage(spec: ListingPinSpec): number {
   return PIN_IMAGES[getListingPinName(spec)];
 }

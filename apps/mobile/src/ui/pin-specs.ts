@@ -6,7 +6,6 @@ export const PIN_SIZES = {
   listing: { width: 48, height: 48 },
   selected: { width: 68, height: 68 },
   cluster: { width: 48, height: 48 },
-  draggable: { width: 40, height: 52 },
 } as const;
 
 /** Ascending. A cluster shows the largest of these that does not exceed its count. */

@@ -18,6 +18,7 @@ export const commonStrings = defineStrings({
     optional: 'Optional',
     openSettings: 'Open Settings',
     loadFailed: 'That didn’t load',
+    offline: 'You’re offline',
   },
   ja: {
     back: '戻る',
@@ -36,5 +37,6 @@ export const commonStrings = defineStrings({
     optional: '任意',
     openSettings: '設定を開く',
     loadFailed: '読み込めませんでした',
+    offline: 'オフラインです',
   },
 });

@@ -9,6 +9,11 @@ export const listingStrings = defineStrings({
     today: 'Today',
     cancelled: 'Cancelled',
     ended: 'Ended',
+    unavailable: {
+      title: 'Not available now',
+      message: 'This listing has been hidden or removed.',
+      action: 'Find takeout nearby',
+    },
   },
   ja: {
     ecoBox: 'エコボックス',
@@ -18,5 +23,10 @@ export const listingStrings = defineStrings({
     today: '今日',
     cancelled: '中止',
     ended: '終了',
+    unavailable: {
+      title: '現在掲載されていません',
+      message: 'このお店は非公開になったか、削除されました。',
+      action: '近くのお店を探す',
+    },
   },
 });

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { reportInputSchema, type ReportInput } from '@takeout/domain/moderation/report';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useServices } from '../../services/services-context';
+import { useApiClient } from '../../state/app-state-context';
+
+interface ReportForm {
+  control: Control<ReportInput, unknown, z.output<typeof reportInputSchema>>;
+  submit: () => void;
+  isSending: boolean;
+  sendError: Error | null;
+}
+
+/** Closes the screen once the report is sent, and asks before a typed comment is discarded. */
+export function useReportForm(listingId: string): ReportForm {
+  const { t } = useTranslation(['listing-detail', 'common']);
+  const navigation = useNavigation();
+  const apiClient = useApiClient();
+  const { alerts, createId, toast } = useServices();
+  // One id for every attempt, so that sending again after a lost response files one report.
+  const [reportId] = useState(() => createId());
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(reportInputSchema),
+    defaultValues: { comment: '' },
+  });
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: (report: ReportInput) => apiClient.reportListing(listingId, reportId, report),
+    onSuccess: () => toast.show(t('report.sent'), 'success'),
+  });
+
+  usePreventRemove(formState.dirtyFields.comment === true && !isSuccess, async ({ data }) => {
+    const isConfirmed = await alerts.confirm({
+      title: t('report.discardTitle'),
+      confirmLabel: t('report.discard'),
+      cancelLabel: t('common:cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  return {
+    control,
+    submit: handleSubmit((report) => mutate(report)),
+    isSending: isPending,
+    sendError: error,
+  };
+}

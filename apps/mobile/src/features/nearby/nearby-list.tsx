@@ -1,0 +1,84 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { NearbyListing } from '@takeout/domain/nearby/nearby-query';
+import { useAtomValue } from 'jotai';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { CategoryTiles } from '../../components/filters/category-tiles';
+import { FilterChips } from '../../components/filters/filter-chips';
+import { ListingRow } from '../../components/listing-row/listing-row';
+import { ESTIMATED_ROW_HEIGHT } from '../../components/listing-row/row-layout';
+import { OfflineBanner } from '../../components/offline-banner';
+import { filtersAtom } from '../../state/filters';
+import { useNearbyListings } from '../../state/listings/use-nearby-listings';
+import { useReferencePoint, useReferencePosition } from '../../state/location/use-reference-point';
+import { createStyles } from '../../ui/theme/create-styles';
+import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
+import { NearbyFooter } from './nearby-footer';
+
+/** The chips are the list's first item, so that they stick while the tiles above scroll away. */
+const FILTER_CHIPS_ITEM = 'filter-chips';
+const STICKY_INDICES = [0];
+
+type ListItem = NearbyListing | typeof FILTER_CHIPS_ITEM;
+
+export function NearbyList({ searchText }: { searchText: string }): ReactNode {
+  const styles = useStyles();
+  const listRef = useRef<LegendListRef>(null);
+  const filters = useAtomValue(filtersAtom);
+  const referencePoint = useReferencePoint();
+  const origin = useReferencePosition();
+  const results = useNearbyListings(origin, searchText);
+  const refreshControl = usePullToRefresh(results.refresh);
+  const items = useMemo<ListItem[]>(
+    () => [FILTER_CHIPS_ITEM, ...results.listings],
+    [results.listings],
+  );
+
+  // A new search starts at the nearest row. Walking does not move the list.
+  const chosenPlace = referencePoint.kind === 'place' ? referencePoint.place : null;
+  useEffect(() => {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, searchText, chosenPlace]);
+
+  function renderItem({ item }: { item: ListItem }): ReactNode {
+    if (item !== FILTER_CHIPS_ITEM) return <ListingRow listing={item} origin={origin} />;
+    return (
+      <View style={styles.chips}>
+        <FilterChips />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {results.listings.length > 0 && (
+        <OfflineBanner hasRefreshFailed={results.hasRefreshFailed} onRetry={results.refresh} />
+      )}
+      <LegendList
+        ref={listRef}
+        testID="nearby-list"
+        data={items}
+        extraData={origin}
+        renderItem={renderItem}
+        keyExtractor={(item) => (item === FILTER_CHIPS_ITEM ? item : item.id)}
+        getItemType={(item) => (item === FILTER_CHIPS_ITEM ? item : 'listing')}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        recycleItems={false}
+        stickyHeaderIndices={STICKY_INDICES}
+        ListHeaderComponent={CategoryTiles}
+        ListFooterComponent={<NearbyFooter results={results} searchText={searchText} />}
+        refreshControl={refreshControl}
+        onEndReached={results.loadMore}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  list: { flex: 1 },
+  chips: { backgroundColor: colors.background },
+}));

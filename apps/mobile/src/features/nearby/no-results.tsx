@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { getWiderRadiusKm } from '@takeout/domain/nearby/nearby-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFilters } from '../../components/filters/use-filters';
+import { countActiveFilters } from '../../state/filters';
+import { useSession } from '../../state/session/use-session';
+import type { ButtonAction } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { useWidenAction } from './use-widen-action';
+
+export function NoResults({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation(['nearby', 'filters']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { filters, resetFilters } = useFilters();
+  const widenAction = useWidenAction();
+  const { radiusKm } = filters;
+
+  function openOperatorTools(): void {
+    if (user) navigation.navigate('OperatorDashboard');
+    else navigation.navigate('SignIn', { intent: { kind: 'operator' } });
+  }
+
+  function getAdvice(): { message: string; secondaryActions?: ButtonAction[] } {
+    if (countActiveFilters(filters) > 0) {
+      return {
+        message: t('empty.filteredMessage'),
+        secondaryActions: [{ label: t('filters:clear'), onPress: resetFilters }],
+      };
+    }
+    if (searchText !== '') return { message: t('empty.searchMessage') };
+    return {
+      message: t(
+        getWiderRadiusKm(radiusKm) === null ? 'empty.widestMessage' : 'empty.widenMessage',
+      ),
+      secondaryActions: [{ label: t('listYourShop'), onPress: openOperatorTools }],
+    };
+  }
+
+  return (
+    <EmptyState
+      isInline
+      illustration="search"
+      title={
+        searchText === ''
+          ? t('empty.title', { radiusKm })
+          : t('empty.searchTitle', { radiusKm, searchText })
+      }
+      action={widenAction}
+      {...getAdvice()}
+    />
+  );
+}
