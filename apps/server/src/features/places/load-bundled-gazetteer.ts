@@ -1,0 +1,3 @@
+import type { Database } from '../../database/database';
+
+export const loadBundledGazetteer: (database: Database) => Promise<void> = async () => undefined;
