@@ -7,7 +7,9 @@ import { filtersStrings } from './strings/filters';
 import { listingStrings } from './strings/listing';
 import { listingDetailStrings } from './strings/listing-detail';
 import { listingEditorStrings } from './strings/listing-editor';
+import { listingSectionsStrings } from './strings/listing-sections';
 import { mapStrings } from './strings/map';
+import { menuEditorStrings } from './strings/menu-editor';
 import { nearbyStrings } from './strings/nearby';
 import { offlineStrings } from './strings/offline';
 import { onboardingStrings } from './strings/onboarding';
@@ -28,7 +30,9 @@ export const STRINGS_BY_NAMESPACE = {
   listing: listingStrings,
   'listing-detail': listingDetailStrings,
   'listing-editor': listingEditorStrings,
+  'listing-sections': listingSectionsStrings,
   map: mapStrings,
+  'menu-editor': menuEditorStrings,
   nearby: nearbyStrings,
   offline: offlineStrings,
   onboarding: onboardingStrings,

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useErrorMessages } from '../../i18n/use-error-messages';
 import { useIsOffline } from '../../state/connectivity';
 import { Banner } from '../../ui/banner';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { DISABLED_OPACITY, SPACING } from '../../ui/theme/tokens';
+import { SaveError } from './save-error';
 
 interface EditorScreenProps extends Omit<ComponentProps<typeof ScrollScreen>, 'header'> {
   title: string;
@@ -27,7 +27,6 @@ export function EditorScreen({
   ...screenProps
 }: EditorScreenProps): ReactNode {
   const { t } = useTranslation('operator');
-  const { getErrorMessage } = useErrorMessages();
   const isOffline = useIsOffline();
   return (
     <ScrollScreen
@@ -42,9 +41,7 @@ export function EditorScreen({
       }
       footer={
         <>
-          {Boolean(error) && !isOffline && (
-            <Banner tone="error" message={t('saveFailed', { reason: getErrorMessage(error) })} />
-          )}
+          {!isOffline && <SaveError error={error} />}
           {footer}
         </>
       }

@@ -1,6 +1,13 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OwnListingsLoader } from '../../components/operator/own-listings-loader';
+import { Dashboard } from './dashboard';
 
-export function OperatorDashboardScreen(): ReactElement {
-  return <Text>OperatorDashboardScreen</Text>;
+export function OperatorDashboardScreen(): ReactNode {
+  const { t } = useTranslation('operator-dashboard');
+  return (
+    <OwnListingsLoader title={t('title')}>
+      {(listings) => <Dashboard listings={listings} />}
+    </OwnListingsLoader>
+  );
 }

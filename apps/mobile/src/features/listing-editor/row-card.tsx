@@ -1,0 +1,29 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Card } from '../../ui/card';
+import { Divider } from '../../ui/divider';
+import { FieldLabel } from '../../ui/field-label';
+
+interface RowCardProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  label?: string;
+}
+
+/** A card that draws a divider between its rows. */
+export function RowCard({ label, children, onLayout }: RowCardProps): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View onLayout={onLayout} style={styles.group}>
+      {label !== undefined && <FieldLabel text={label} />}
+      <Card isPadded={false}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 6 } });

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPubliclyVisible, type ListingDetail } from '@takeout/domain/listing/listing';
+import { MAX_LISTINGS_PER_ACCOUNT } from '@takeout/domain/listing/listing-input';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { OfflineBanner } from '../../components/offline-banner';
+import { useOwnListings } from '../../state/operator/use-own-listings';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { OwnListingRow } from './own-listing-row';
+import { TodayCard } from './today-card';
+
+export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNode {
+  const { t } = useTranslation('operator-dashboard');
+  const navigation = useNavigation();
+  const { isError, refetch } = useOwnListings();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isEmpty = listings.length === 0;
+  const newListingAction = {
+    label: t('newListing'),
+    onPress: () => navigation.navigate('ListingEditor'),
+  };
+
+  async function refreshListings(): Promise<void> {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }
+
+  const footer =
+    listings.length < MAX_LISTINGS_PER_ACCOUNT ? (
+      <Button icon="add" {...newListingAction} />
+    ) : (
+      <Banner message={t('limitReached', { limit: MAX_LISTINGS_PER_ACCOUNT })} />
+    );
+
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <ScreenHeader title={t('title')} />
+          <OfflineBanner hasRefreshFailed={isError} onRetry={refreshListings} />
+        </>
+      }
+      footer={!isEmpty && footer}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshListings} />}
+    >
+      {listings.filter(isPubliclyVisible).map((listing) => (
+        <TodayCard key={listing.id} listing={listing} />
+      ))}
+      {isEmpty ? (
+        <EmptyState
+          illustration="shop"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={newListingAction}
+          isInline
+        />
+      ) : (
+        <Section title={t('listings')}>
+          {listings.map((listing) => (
+            <OwnListingRow key={listing.id} listing={listing} />
+          ))}
+        </Section>
+      )}
+    </ScrollScreen>
+  );
+}
