@@ -4,27 +4,11 @@ import { getListingPosition } from './listing-position';
 
 const SUMMARY_STOP_DAY_COUNT = 7;
 
-type TimeDependentField = 'lat' | 'lng' | 'closures' | 'stops';
-
-/** The fields of a summary that change with time alone. */
-export function getTimeDependentFields(
-  listing: Pick<Listing, 'type' | TimeDependentField>,
-  now: Date,
-): Pick<ListingSummary, TimeDependentField> {
+export function toListingSummary(listing: Listing, now: Date): ListingSummary {
   const today = getJapanDate(now);
   const yesterday = addDays(today, -1);
   const lastStopDate = addDays(today, SUMMARY_STOP_DAY_COUNT);
   const position = getListingPosition(listing, now);
-  return {
-    lat: position?.lat ?? null,
-    lng: position?.lng ?? null,
-    // Yesterday's closure still removes an interval that would pass midnight.
-    closures: listing.closures.filter((date) => date >= yesterday),
-    stops: listing.stops.filter((stop) => stop.date >= today && stop.date <= lastStopDate),
-  };
-}
-
-export function toListingSummary(listing: Listing, now: Date): ListingSummary {
   const [coverPhoto] = listing.photos;
   const [firstMenuItem] = listing.menu;
   return {
@@ -34,12 +18,16 @@ export function toListingSummary(listing: Listing, now: Date): ListingSummary {
     type: listing.type,
     category: listing.category,
     status: listing.status,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
     ecoBox: listing.ecoBox,
     ecoPerk: listing.ecoPerk,
     hours: listing.hours,
     closedOnHolidays: listing.closedOnHolidays,
+    // Yesterday's closure still removes an interval that would pass midnight.
+    closures: listing.closures.filter((date) => date >= yesterday),
     soldOutUntil: listing.soldOutUntil,
-    ...getTimeDependentFields(listing, now),
+    stops: listing.stops.filter((stop) => stop.date >= today && stop.date <= lastStopDate),
     coverPhoto: coverPhoto
       ? { thumbnailUrl: coverPhoto.thumbnailUrl, blurhash: coverPhoto.blurhash }
       : null,

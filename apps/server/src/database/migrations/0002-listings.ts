@@ -134,12 +134,15 @@ async function createSearchTables(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX search_rows_truck_idx ON search_rows USING gist (stop_date, position)
       WHERE type = 'truck';
 
+    -- A summary that fits in a page is not compressed, because every search reads many.
     CREATE TABLE search_summaries (
-      listing_id uuid PRIMARY KEY REFERENCES listings ON DELETE CASCADE,
+      listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
+      last_date date NOT NULL,
       name text NOT NULL,
-      is_time_dependent boolean NOT NULL,
-      summary_json text NOT NULL
-    );
+      summary_json text NOT NULL,
+      PRIMARY KEY (listing_id, last_date)
+    ) WITH (toast_tuple_target = 8160);
+    CREATE INDEX ON search_summaries (last_date) WHERE last_date < 'infinity';
 
     CREATE TABLE search_texts (
       listing_id uuid PRIMARY KEY REFERENCES listings ON DELETE CASCADE,

@@ -50,11 +50,12 @@ interface SearchRowTable extends Pick<Listing, 'type' | 'category' | 'ecoBox'> {
   openMinutes: string;
 }
 
-/** One row per listing that has search rows. */
+/** One row per `SummaryPeriod` of a listing that has search rows. */
 interface SearchSummaryTable {
   listingId: string;
+  /** "infinity" for the last period. */
+  lastDate: string;
   name: string;
-  isTimeDependent: boolean;
   summaryJson: string;
 }
 

@@ -3,10 +3,9 @@ import type { MenuItemPreview } from '@takeout/domain/listing/listing';
 import type { NearbyQuery } from '@takeout/domain/nearby/nearby-query';
 import { toRadiusMeters } from '@takeout/domain/nearby/nearby-rules';
 import { getMinuteOfWeek } from '@takeout/domain/nearby/search-rows';
-import { listQueryTerms } from '@takeout/domain/nearby/search-terms';
-import { normalizeSearchText } from '@takeout/domain/text/search-text';
 import { getJapanDate } from '@takeout/domain/time/japan-time';
 import pg from 'pg';
+import type { TextFilter } from './text-filter';
 import { formatSpherePoint, toChordLength } from './unit-sphere';
 
 /** More than the half metre by which rounding moves a distance. */
@@ -23,73 +22,103 @@ export interface CandidateRow {
   name: string;
   lat: number;
   lng: number;
-  isTimeDependent: boolean;
+  /** A `DailySummary`. */
   summaryJson: string;
   /** Selected only for a search by text. */
   menu?: MenuItemPreview[];
 }
 
-export interface CandidateBatch {
-  minDistanceMeters: number;
-  rowLimit: number;
+export interface CandidateSearch {
+  query: NearbyQuery;
+  textFilter: TextFilter;
+  now: Date;
 }
 
 /** Adds a parameter to the statement and returns its placeholder. */
 type BindValue = (value: unknown) => string;
 
-/** The planner uses a partial index only for a literal, so enum values are not parameters. */
-function listFilterConditions(query: NearbyQuery, now: Date, bindValue: BindValue): string[] {
-  const conditions = [`visible_range @> ${bindValue(now.toISOString())}::timestamptz`];
-  const [category, ...otherCategories] = query.categories;
-  if (otherCategories.length > 0) conditions.push(`category = ANY(${bindValue(query.categories)})`);
-  else if (category) conditions.push(`category = ${pg.escapeLiteral(category)}`);
+/** The filters that have a partial index, which a prepared statement uses only for a literal. */
+function listIndexedConditions({ query, now }: CandidateSearch, bindValue: BindValue): string[] {
+  const conditions: string[] = [];
+  const [category] = query.categories;
+  if (category && query.categories.length === 1) {
+    conditions.push(`category = ${pg.escapeLiteral(category)}`);
+  }
   if (query.ecoBox) conditions.push('eco_box');
   if (query.type) conditions.push(`type = ${pg.escapeLiteral(query.type)}`);
   if (query.type === 'truck') conditions.push(`stop_date = ${bindValue(getJapanDate(now))}`);
-  if (query.openNow) conditions.push(`open_minutes @> ${bindValue(getMinuteOfWeek(now))}::integer`);
   return conditions;
 }
 
-function getTextCondition(searchText: string, bindValue: BindValue): string {
-  return `listing_id IN (
-    SELECT listing_id FROM search_texts
-    WHERE terms @> ${bindValue(listQueryTerms(searchText))}
-      AND strpos(searchable_text, ${bindValue(searchText)}) > 0
-  )`;
+function listUnindexedConditions(search: CandidateSearch, bindValue: BindValue): string[] {
+  const { query, textFilter, now } = search;
+  const conditions = [`visible_range @> ${bindValue(now.toISOString())}::timestamptz`];
+  if (query.categories.length > 1)
+    conditions.push(`category = ANY(${bindValue(query.categories)})`);
+  if (query.openNow) conditions.push(`open_minutes @> ${bindValue(getMinuteOfWeek(now))}::integer`);
+  if (textFilter.kind === 'common') {
+    conditions.push(`(
+      SELECT strpos(searchable_text, ${bindValue(textFilter.searchText)}) > 0
+      FROM search_texts WHERE listing_id = search_rows.listing_id
+    )`);
+  }
+  return conditions;
 }
 
-/** Selects the nearest rows that may match `query`. It can include rows outside the radius. */
+/** `OFFSET 0` makes the planner read the few matching rows first, instead of the position index. */
+function getRowSource(textFilter: TextFilter, bindValue: BindValue): string {
+  if (textFilter.kind !== 'rare') return 'search_rows';
+  return `(
+    SELECT * FROM search_rows WHERE listing_id = ANY(${bindValue(textFilter.listingIds)}) OFFSET 0
+  ) AS search_rows`;
+}
+
+/**
+ * Selects the `rowLimit` nearest rows from `minDistanceMeters` on that may match, and possibly some
+ * just outside the radius.
+ *
+ * The planner takes any box to hold 0.1% of the rows. If it also saw the unindexed conditions, it
+ * would expect one row, and would sort the whole box instead of reading the index in order.
+ * `coalesce` hides them from its estimate.
+ */
 export function buildCandidateQuery(
-  query: NearbyQuery,
-  now: Date,
-  { minDistanceMeters, rowLimit }: CandidateBatch,
+  search: CandidateSearch,
+  minDistanceMeters: number,
+  rowLimit: number,
 ): pg.QueryConfig {
+  const { query, textFilter, now } = search;
   const values: unknown[] = [];
   const bindValue: BindValue = (value) => `$${values.push(value)}`;
   const origin = `${bindValue(formatSpherePoint(query))}::cube`;
   const minChord = toChordLength(minDistanceMeters - ROUNDING_MARGIN_METERS);
   const maxChord = toChordLength(toRadiusMeters(query.radiusKm) + ROUNDING_MARGIN_METERS);
-  const searchText = normalizeSearchText(query.q);
+  const unindexedConditions = [
+    `position <-> ${origin} >= ${bindValue(minChord)}`,
+    ...listUnindexedConditions(search, bindValue),
+  ];
   const conditions = [
     `position <@ cube_enlarge(${origin}, ${bindValue(maxChord)}, 3)`,
-    `position <-> ${origin} >= ${bindValue(minChord)}`,
-    ...listFilterConditions(query, now, bindValue),
-    ...(searchText ? [getTextCondition(searchText, bindValue)] : []),
+    ...listIndexedConditions(search, bindValue),
+    `coalesce(${unindexedConditions.join(' AND ')}, false)`,
   ];
   const text = `
     SELECT
-      listing_id AS id, name, lat, lng, is_time_dependent AS "isTimeDependent",
-      summary_json AS "summaryJson" ${searchText ? `, ${MENU_COLUMN}` : ''}
+      listing_id AS id, name, lat, lng, summary_json AS "summaryJson"
+      ${textFilter.kind === 'none' ? '' : `, ${MENU_COLUMN}`}
     FROM (
       SELECT listing_id, lat, lng, position <-> ${origin} AS chord
-      FROM search_rows
+      FROM ${getRowSource(textFilter, bindValue)}
       WHERE ${conditions.join(' AND ')}
       ORDER BY chord
       LIMIT ${bindValue(rowLimit)}
-    ) AS nearest
-    JOIN search_summaries USING (listing_id)
+    ) AS nearest,
+    LATERAL (
+      SELECT name, summary_json FROM search_summaries
+      WHERE listing_id = nearest.listing_id AND last_date >= ${bindValue(getJapanDate(now))}
+      ORDER BY last_date
+      LIMIT 1
+    ) AS summary
     ORDER BY chord`;
-  // A name makes pg prepare the statement. The best plan for a text depends on how common it is.
-  const name = searchText ? undefined : createHash('sha1').update(text).digest('hex');
-  return { name, text, values };
+  // pg prepares a statement that has a name, once per connection.
+  return { name: createHash('sha1').update(text).digest('hex'), text, values };
 }

@@ -1,33 +1,20 @@
-import type { ListingSummary } from '@takeout/domain/listing/listing';
 import type { NearbyQuery } from '@takeout/domain/nearby/nearby-query';
-import {
-  compareNearestFirst,
-  getMatchingDistance,
-  matchSearchText,
-} from '@takeout/domain/nearby/nearby-rules';
-import { refreshSummary } from '@takeout/domain/nearby/stored-summary';
+import { compareNearestFirst, matchSearchText } from '@takeout/domain/nearby/nearby-rules';
+import { getOpenStatus, isOnSale } from '@takeout/domain/status/open-status';
 import type { Database } from '../../database/database';
 import { decodeCursor, encodeCursor } from './nearby-cursor';
 import { readCandidates, type Candidate } from './read-candidates';
 
-/** Returns null when a rule that SQL does not know, such as a closure, rejects the candidate. */
-function getSummaryJson(candidate: Candidate, query: NearbyQuery, now: Date): string | null {
-  if (!candidate.isTimeDependent && !query.openNow) return candidate.summaryJson;
-  const summary: ListingSummary = JSON.parse(candidate.summaryJson);
-  if (getMatchingDistance(summary, query, now) === null) return null;
-  return candidate.isTimeDependent
-    ? JSON.stringify(refreshSummary(summary, now))
-    : candidate.summaryJson;
-}
-
-/** Returns the JSON of a `NearbyListing`, or null when the candidate does not match `query`. */
+/** Returns the JSON of a `NearbyListing`, or null when the domain's rules reject the candidate. */
 function getItemJson(candidate: Candidate, query: NearbyQuery, now: Date): string | null {
-  const { name, menu, distanceMeters } = candidate;
+  const { name, menu, lat, lng, distanceMeters, summaryJson } = candidate;
+  if (query.openNow && !isOnSale(getOpenStatus(JSON.parse(summaryJson), now))) return null;
   const textMatch = menu ? matchSearchText({ name, menu }, query.q) : { matchedMenuItem: null };
-  const summaryJson = textMatch && getSummaryJson(candidate, query, now);
-  if (!summaryJson) return null;
+  if (!textMatch) return null;
+  const { matchedMenuItem } = textMatch;
+  const queryFieldsJson = JSON.stringify({ lat, lng, distanceMeters, matchedMenuItem });
   // Merges the two objects by dropping the closing brace of one and the opening brace of the other.
-  return `${summaryJson.slice(0, -1)},${JSON.stringify({ distanceMeters, ...textMatch }).slice(1)}`;
+  return `${summaryJson.slice(0, -1)},${queryFieldsJson.slice(1)}`;
 }
 
 function formatPage(itemJsons: string[], nextCursor: string | null): string {

@@ -3,6 +3,7 @@ import type { NearbyQuery } from '@takeout/domain/nearby/nearby-query';
 import { compareNearestFirst, toRadiusMeters } from '@takeout/domain/nearby/nearby-rules';
 import type { Database } from '../../database/database';
 import { buildCandidateQuery, type CandidateRow } from './candidate-query';
+import { resolveTextFilter } from './text-filter';
 
 /** Rows beyond the page size, so that the first batch usually exhausts the page's last metre. */
 const EXTRA_ROW_COUNT = 8;
@@ -23,10 +24,11 @@ export async function* readCandidates(
   now: Date,
   minDistanceMeters: number,
 ): AsyncGenerator<Candidate[]> {
+  const search = { query, now, textFilter: await resolveTextFilter(database, query.q) };
   const outsideMeters = toRadiusMeters(query.radiusKm) + 1;
   let startMeters = minDistanceMeters;
   for (let rowLimit = query.limit + EXTRA_ROW_COUNT; startMeters < outsideMeters; rowLimit *= 2) {
-    const statement = buildCandidateQuery(query, now, { minDistanceMeters: startMeters, rowLimit });
+    const statement = buildCandidateQuery(search, startMeters, rowLimit);
     const { rows } = await database.pool.query<CandidateRow>(statement);
     const candidates = rows.map((row) =>
       Object.assign(row, { distanceMeters: getDistanceMeters(query, row) }),

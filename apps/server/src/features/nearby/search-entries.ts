@@ -1,7 +1,7 @@
 import type { Listing } from '@takeout/domain/listing/listing';
 import { listSearchRows, type SearchRow } from '@takeout/domain/nearby/search-rows';
 import { getSearchableText, listIndexTerms } from '@takeout/domain/nearby/search-terms';
-import { isTimeDependent, toStoredSummary } from '@takeout/domain/nearby/stored-summary';
+import { listSummaryPeriods } from '@takeout/domain/nearby/summary-periods';
 import type { Queryable } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import type { Tables } from '../../database/tables';
@@ -28,14 +28,21 @@ function toTableRow(listing: Listing, row: SearchRow): Tables['searchRows'] {
   };
 }
 
-function toSummaryRow(listing: Listing, now: Date): Tables['searchSummaries'] {
-  const summary = toStoredSummary(listing, now);
-  return {
+/** Node decodes and encodes ASCII about five times as fast as text that contains Japanese. */
+function toAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+function listSummaryRows(listing: Listing, now: Date): Tables['searchSummaries'][] {
+  return listSummaryPeriods(listing, now).map(({ lastDate, summary }) => ({
     listingId: listing.id,
+    lastDate: lastDate ?? 'infinity',
     name: listing.name,
-    isTimeDependent: isTimeDependent(summary),
-    summaryJson: JSON.stringify(summary),
-  };
+    summaryJson: toAsciiJson(summary),
+  }));
 }
 
 function toTextRow(listing: Listing): Tables['searchTexts'] {
@@ -54,7 +61,7 @@ export async function insertSearchEntries(
   );
   const searchableIds = new Set(rows.map(({ listingId }) => listingId));
   const searchableListings = listings.filter(({ id }) => searchableIds.has(id));
-  const summaryRows = searchableListings.map((listing) => toSummaryRow(listing, now));
+  const summaryRows = searchableListings.flatMap((listing) => listSummaryRows(listing, now));
   await insertRows(transaction, 'searchRows', rows);
   await insertRows(transaction, 'searchSummaries', summaryRows);
   await insertRows(transaction, 'searchTexts', searchableListings.map(toTextRow));
