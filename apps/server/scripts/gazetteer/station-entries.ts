@@ -52,7 +52,7 @@ function findReadings(name: string, city: string, dictionary: NameDictionary): R
     return [{ kana: row.reading.replaceAll('-', ''), romaji }];
   }
   const kanaReadings = isKana(name)
-    ? [toHiragana(name)]
+    ? [name]
     : (dictionary.get(toDictionaryKey(`${name}駅`))?.map((kana) => kana.replace(/えき$/, '')) ??
       dictionary.get(toDictionaryKey(name)) ??
       []);
@@ -75,7 +75,9 @@ export function toStationEntry(
   const { names, city, lat, lng } = station;
   const readingsByName = names.map((name) => findReadings(name, city, dictionary));
   const [reading, otherReading] = readingsByName[0] ?? [];
-  const spellings = readingsByName.flat().flatMap(({ kana, romaji }) => [kana, romaji]);
+  const spellings = readingsByName
+    .flat()
+    .flatMap(({ kana, romaji }) => [toHiragana(kana, { convertLongVowelMark: false }), romaji]);
   return {
     placeType: 'station',
     name: `${names[0]}駅`,

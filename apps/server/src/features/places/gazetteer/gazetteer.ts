@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { toPlaceKey } from '@takeout/domain/places/place-key';
+import { toAddressKey } from '@takeout/domain/places/place-key';
 import type { GazetteerEntry, RankedPlace } from './gazetteer-entry';
 
 export interface KeyedPlace {
@@ -31,7 +31,7 @@ function addStationSuffixes(spelling: string): string[] {
 function toKeyedPlaces(place: GazetteerEntry): KeyedPlace[] {
   const spellings =
     place.placeType === 'station' ? place.spellings.flatMap(addStationSuffixes) : place.spellings;
-  return [...new Set(spellings.map(toPlaceKey))].map((key) => ({ key, place }));
+  return [...new Set(spellings.map(toAddressKey))].map((key) => ({ key, place }));
 }
 
 function groupByKey(

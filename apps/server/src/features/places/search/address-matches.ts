@@ -45,5 +45,5 @@ export async function findAddressMatches(
   return shops
     .map(toAddressPlace)
     .filter((place) => place.city === '' || isInsideAreas(place, term.areas))
-    .map((place) => ({ place, kind: 'completion', unmatchedLength: 0, isApproximate: false }));
+    .map((place) => ({ place, kind: 'completion', unmatchedLength: 0, term }));
 }

@@ -7,7 +7,7 @@ export interface PlaceMatch {
   kind: 'exact' | 'completion' | 'partial';
   /** The number of the term's characters that follow the place's key. */
   unmatchedLength: number;
-  isApproximate: boolean;
+  term: SearchTerm;
 }
 
 export function toPlaceMatch(place: RankedPlace, placeKey: string, term: SearchTerm): PlaceMatch {
@@ -17,7 +17,7 @@ export function toPlaceMatch(place: RankedPlace, placeKey: string, term: SearchT
     place,
     kind: unmatchedLength > 0 ? 'partial' : wholeKind,
     unmatchedLength,
-    isApproximate: term.isApproximate,
+    term,
   };
 }
 

@@ -11,15 +11,15 @@ import { findTownMatches } from './town-matches';
 
 const POINTS_BY_MATCH_KIND = { exact: EXACT_MATCH_POINTS, completion: 0, partial: -70 };
 const APPROXIMATE_MATCH_POINTS = -15;
-/** A name with more text after it is an address, which means the town and not its station. */
-const PARTIAL_STATION_POINTS = -50;
+/** In an address, 恵比寿 is the town and not the station of that name. */
+const ADDRESS_TOWN_POINTS = 50;
 
-function getPoints(match: PlaceMatch, origin: Coordinates | null): number {
-  const { place, kind, isApproximate } = match;
+function getPoints({ place, kind, term }: PlaceMatch, origin: Coordinates | null): number {
+  const isAddressTown = term.isAddress && place.placeType === 'town' && kind !== 'completion';
   return (
     POINTS_BY_MATCH_KIND[kind] +
-    (isApproximate ? APPROXIMATE_MATCH_POINTS : 0) +
-    (kind === 'partial' && place.placeType === 'station' ? PARTIAL_STATION_POINTS : 0) +
+    (term.isApproximate ? APPROXIMATE_MATCH_POINTS : 0) +
+    (isAddressTown ? ADDRESS_TOWN_POINTS : 0) +
     place.importance +
     getNearnessPoints(place, origin)
   );

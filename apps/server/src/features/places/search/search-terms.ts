@@ -20,6 +20,8 @@ export interface SearchTerm {
   prefixKeys: string[];
   /** Empty means anywhere. */
   areas: RankedPlace[];
+  /** Whether a municipality is written out before the name, as in a postal address. */
+  isAddress: boolean;
   /** Whether part of the query was skipped to arrive at this term. */
   isApproximate: boolean;
 }
@@ -49,15 +51,22 @@ function getPrefixKeys(key: string, { areas, rest }: AreaSplit): string[] {
 
 function toTerm(split: AreaSplit, isApproximate: boolean): SearchTerm {
   const key = toAddressKey(split.rest);
-  return { key, prefixKeys: getPrefixKeys(key, split), areas: split.areas, isApproximate };
+  const isAddress = /[市区町村]$/.test(split.areaText);
+  return {
+    key,
+    prefixKeys: getPrefixKeys(key, split),
+    areas: split.areas,
+    isAddress,
+    isApproximate,
+  };
 }
 
 function toTerms(split: AreaSplit): SearchTerm[] {
-  const isInMunicipality = split.areas.some(({ placeType }) => placeType === 'municipality');
+  const term = toTerm(split, false);
   const approximateTerms = SKIPPABLE_PREFIXES.filter(
-    (pattern) => isInMunicipality && pattern.test(split.rest),
+    (pattern) => term.isAddress && pattern.test(split.rest),
   ).map((pattern) => toTerm({ ...split, rest: split.rest.replace(pattern, '') }, true));
-  return [toTerm(split, false), ...approximateTerms];
+  return [term, ...approximateTerms];
 }
 
 /** Returns no terms for a query that has only punctuation or a postal code. */
