@@ -1,5 +1,4 @@
 import { allowPreviewOrigin } from '@takeout/server/dev/preview-cors';
-import { loadBundledGazetteer } from '@takeout/server/src/features/places/load-bundled-gazetteer';
 import { createSmtpMailer } from '@takeout/server/src/mail/smtp-mailer';
 import { extractCode } from '@takeout/server/test/support/fake-mailer';
 import { startSmtpInbox } from '@takeout/server/test/support/smtp-inbox';
@@ -18,7 +17,6 @@ export async function startApiServer(): Promise<ApiServer> {
     mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, mailFrom: 'sign-in@takeout.example' }),
   });
   allowPreviewOrigin(testServer.server);
-  await loadBundledGazetteer(testServer.database);
 
   return {
     ...testServer,
