@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSession } from '../../state/session/use-session';
+import { useOpenPage } from '../../state/use-open-page';
 import { ListItem } from '../../ui/list-item';
 import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/screen-title';
 import { SPACING } from '../../ui/theme/tokens';
 import { GuestCard } from './guest-card';
 import { LanguageItem } from './language-item';
+import { LinkItem } from './link-item';
 import { ListCard } from './list-card';
-import { PageItem } from './page-item';
 import { ProfileCard } from './profile-card';
 import { useSignOut } from './use-sign-out';
 
@@ -19,6 +20,7 @@ export function AccountScreen(): ReactNode {
   const navigation = useNavigation();
   const { user, isExpired } = useSession();
   const signOut = useSignOut();
+  const openPage = useOpenPage();
 
   function openOwnListings(): void {
     if (user) navigation.navigate('OperatorDashboard');
@@ -45,9 +47,9 @@ export function AccountScreen(): ReactNode {
           />
         </ListCard>
         <ListCard>
-          <PageItem icon="help" title={t('support')} path="/support" />
-          <PageItem icon="description" title={t('terms')} path="/terms" />
-          <PageItem icon="shield" title={t('privacy')} path="/privacy" />
+          <LinkItem icon="help" title={t('support')} onPress={() => openPage('/support')} />
+          <LinkItem icon="description" title={t('terms')} onPress={() => openPage('/terms')} />
+          <LinkItem icon="shield" title={t('privacy')} onPress={() => openPage('/privacy')} />
           <ListItem
             icon="info"
             title={t('licences.title')}

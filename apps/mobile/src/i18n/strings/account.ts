@@ -60,6 +60,7 @@ export const accountStrings = defineStrings({
       title: 'Licences and data',
       dataTitle: 'Data and artwork',
       softwareTitle: 'Open-source software',
+      noText: 'Published under the {{licence}} licence.',
     },
   },
   ja: {
@@ -94,13 +95,13 @@ export const accountStrings = defineStrings({
       saved: '表示名を保存しました',
     },
     blocked: {
-      title: 'ブロック中の運営者',
-      description: 'この端末では、次の運営者のお店を表示しません。',
-      operatorOf: '「{{name}}」の運営者',
+      title: 'ブロック中の掲載者',
+      description: 'この端末では、次の掲載者のお店を表示しません。',
+      operatorOf: '「{{name}}」の掲載者',
       unblock: '解除',
-      unblockLabel: '「{{name}}」の運営者のブロックを解除',
+      unblockLabel: '「{{name}}」の掲載者のブロックを解除',
       unblocked: 'ブロックを解除しました',
-      emptyTitle: 'ブロック中の運営者はいません',
+      emptyTitle: 'ブロック中の掲載者はいません',
       emptyMessage: 'お店のページの一番下からブロックできます。',
     },
     deletion: {
@@ -120,6 +121,7 @@ export const accountStrings = defineStrings({
       title: 'ライセンスとデータの出典',
       dataTitle: 'データと素材',
       softwareTitle: 'オープンソースソフトウェア',
+      noText: '{{licence}} ライセンスで公開されています。',
     },
   },
 });

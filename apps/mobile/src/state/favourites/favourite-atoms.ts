@@ -22,8 +22,10 @@ export const favouriteIdsAtom = atom(
 
 export const pendingFavouritesAtom = atom((get) => get(localEntriesAtom).filter(isPending));
 
+export type SyncResult = 'unknown' | 'succeeded' | 'failed';
+
 /** The outcome of the current user's last sync. "unknown" until the first one ends. */
-export const syncResultAtom = atom<'unknown' | 'succeeded' | 'failed'>('unknown');
+export const syncResultAtom = atom<SyncResult>('unknown');
 
 export const updateFavouritesAtom = atom(
   null,

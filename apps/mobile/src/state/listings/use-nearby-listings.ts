@@ -10,6 +10,8 @@ import { useCurrentResults, type CurrentResults } from './use-current-results';
 import { useStablePosition } from './use-stable-position';
 
 export interface NearbyListings extends CurrentResults {
+  /** The server has a next page, or has not answered yet. */
+  hasMore: boolean;
   isLoadingMore: boolean;
   /** Does nothing during a request or after the last page. */
   loadMore(): void;
@@ -43,6 +45,7 @@ export function useNearbyListings(position: Coordinates | null, searchText = '')
 
   return {
     ...useCurrentResults({ query, fetchedListings, distanceOrigin: origin, isError }),
+    hasMore: hasNextPage || data === undefined,
     isLoadingMore: isFetchingNextPage,
     loadMore() {
       if (hasNextPage && !isFetching) void fetchNextPage();

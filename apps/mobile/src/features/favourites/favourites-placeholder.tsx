@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListingRowSkeleton } from '../../components/listing-row/listing-row-skeleton';
+import { useIsOffline } from '../../state/connectivity';
+import type { SyncResult } from '../../state/favourites/favourite-atoms';
+import { useSession } from '../../state/session/use-session';
+import { EmptyState } from '../../ui/empty-state';
+
+interface FavouritesPlaceholderProps {
+  syncResult: SyncResult;
+  onRetry: () => Promise<void>;
+}
+
+/** Shown when the device holds no favourites. Only a successful sync proves that there are none. */
+export function FavouritesPlaceholder({
+  syncResult,
+  onRetry,
+}: FavouritesPlaceholderProps): ReactNode {
+  const { t } = useTranslation(['favourites', 'common']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const isOffline = useIsOffline();
+  const retry = useMutation({ mutationFn: onRetry });
+
+  if (!user) {
+    return (
+      <EmptyState
+        illustration="heart"
+        title={t('guestTitle')}
+        message={t('guestMessage')}
+        action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
+      />
+    );
+  }
+  if (syncResult === 'unknown') return <ListingRowSkeleton rowCount={3} />;
+  if (syncResult === 'failed') {
+    return (
+      <EmptyState
+        illustration={isOffline ? 'offline' : 'warning'}
+        title={t('common:loadFailed')}
+        message={t(isOffline ? 'offlineMessage' : 'failureMessage')}
+        action={{ label: t('common:retry'), onPress: retry.mutate, isBusy: retry.isPending }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="heart"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      action={{
+        label: t('findNearby'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Nearby' }),
+      }}
+    />
+  );
+}
