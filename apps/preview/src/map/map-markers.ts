@@ -8,8 +8,10 @@ const Z_INDEX_STEP = 10_000;
 
 export function createImageMarker(marker: MapMarker, onPress: () => void): L.Marker {
   const { uri, width, height } = Asset.fromModule(marker.image);
+  // On the web, Metro resolves an image to its 1x file.
+  const iconRetinaUrl = uri.replace('.png', '@3x.png');
   return L.marker(marker.position, {
-    icon: L.icon({ iconUrl: uri, iconSize: [width ?? 0, height ?? 0] }),
+    icon: L.icon({ iconUrl: uri, iconRetinaUrl, iconSize: [width ?? 0, height ?? 0] }),
     alt: marker.accessibilityLabel,
     opacity: marker.opacity ?? 1,
     zIndexOffset: (marker.zIndex ?? 0) * Z_INDEX_STEP,

@@ -1,4 +1,5 @@
-.map.leaflet-container {
+/* The element name outranks Leaflet's own rules. */
+div.map {
   position: absolute;
   inset: 0;
   z-index: 0;
