@@ -16,7 +16,7 @@ const NETWORK_ERROR_CODES = new Set([
 
 /** pg raises these as plain errors, with no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** Whether the query failed because the database is down or overloaded, so that a retry can help. */
 export function isTransientDatabaseError(error: NodeJS.ErrnoException): boolean {
