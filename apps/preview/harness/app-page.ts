@@ -5,10 +5,9 @@ import type { InitialRoute } from '@takeout/mobile/dev/initial-route';
 import { createI18n } from '@takeout/mobile/src/i18n/create-i18n';
 import { writeStoredSession } from '@takeout/mobile/src/state/session/session-storage';
 import type { SignedInClient } from '@takeout/server/test/support/test-server';
-import type { Page } from 'playwright-core';
+import type { BrowserContext, Page } from 'playwright-core';
 import type { ApiServer } from './api-server';
 import { createNetworkControls, type NetworkControls } from './network-controls';
-import type { PreviewHost } from './preview-host';
 
 const ACTION_TIMEOUT_MS = 30_000;
 
@@ -18,7 +17,6 @@ export interface DeviceOptions {
   width?: number;
   height?: number;
   fontScale?: number;
-  pixelRatio?: number;
 }
 
 export interface LaunchOptions {
@@ -34,7 +32,7 @@ export interface LaunchOptions {
   account?: SignedInClient;
 }
 
-/** One phone, with its own storage. */
+/** One phone. */
 export interface AppPage extends NetworkControls {
   page: Page;
   /** The app's strings in the phone's language: `t('retry')`, `t('tabs.Map', { ns: 'shell' })`. */
@@ -77,19 +75,21 @@ async function storeSession(page: Page, account: SignedInClient): Promise<void> 
   await writeStoredSession(secureStorage, { accessToken, refreshToken, user });
 }
 
+/** Opens a page with empty storage. */
 export async function createAppPage(
-  host: PreviewHost,
+  browserContext: BrowserContext,
+  previewUrl: string,
   api: ApiServer,
   device: DeviceOptions = {},
 ): Promise<AppPage> {
   const { language = 'en', colorScheme = 'light', width = 390, height = 844 } = device;
-  const page = await host.browser.newPage({
-    viewport: { width, height },
-    deviceScaleFactor: device.pixelRatio ?? 1,
-    colorScheme,
-    reducedMotion: 'reduce',
-  });
+  const page = await browserContext.newPage();
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // Storage belongs to an origin, so any file of the preview gives access to it.
+  await page.goto(`${previewUrl}/metadata.json`);
+  await page.evaluate(() => localStorage.clear());
   const errors: Error[] = [];
   page.on('pageerror', (error) => errors.push(error));
   page.on('console', (message) => {
@@ -104,14 +104,8 @@ export async function createAppPage(
     errors,
     ...createNetworkControls(page, api.apiUrl),
     async launch(options = {}) {
-      if (options.account) {
-        // Storage belongs to an origin, so any file of the preview gives access to it.
-        await page.goto(`${host.previewUrl}/metadata.json`);
-        await storeSession(page, options.account);
-      }
-      await page.goto(
-        `${host.previewUrl}/?${buildQuery(api, { ...device, language, ...options })}`,
-      );
+      if (options.account) await storeSession(page, options.account);
+      await page.goto(`${previewUrl}/?${buildQuery(api, { ...device, language, ...options })}`);
       await page.locator('body.ready').waitFor();
     },
     close: () => page.close(),

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type BrowserContext } from 'playwright-core';
 import { exportPreview } from './export-preview';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -21,14 +21,15 @@ function findChromium(): string {
 
 export interface PreviewHost {
   previewUrl: string;
-  browser: Browser;
+  /** Pages of one context share the app's storage. */
+  createContext(pixelRatio?: number): Promise<BrowserContext>;
   close(): Promise<void>;
 }
 
 /** Serves the exported preview on loopback and launches Chromium. */
 export async function startPreviewHost(): Promise<PreviewHost> {
   const executablePath = findChromium();
-  const server = Fastify().register(fastifyStatic, { root: exportPreview() });
+  const server = Fastify().register(fastifyStatic, { root: exportPreview(), maxAge: '1h' });
   const previewUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   const browser = await chromium.launch({
     executablePath,
@@ -36,7 +37,8 @@ export async function startPreviewHost(): Promise<PreviewHost> {
   });
   return {
     previewUrl,
-    browser,
+    createContext: (deviceScaleFactor = 1) =>
+      browser.newContext({ deviceScaleFactor, reducedMotion: 'reduce' }),
     async close() {
       await browser.close();
       await server.close();

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { insertListings } from '@takeout/server/src/features/listings/insert-listings';
+import type { BrowserContext } from 'playwright-core';
 import type { ApiServer } from '../harness/api-server';
 import { createAppPage } from '../harness/app-page';
-import type { PreviewHost } from '../harness/preview-host';
 import type { Scene, SceneContext } from './scene';
 import type { Variant } from './variants';
 import { waitUntilIdle } from './wait-until-idle';
 
-const PIXEL_RATIO = 2;
+export interface CaptureEnvironment {
+  /** Shared by all captures, so that the preview's files are loaded and compiled once. */
+  browserContext: BrowserContext;
+  previewUrl: string;
+  api: ApiServer;
+}
 
 export interface Capture {
   /** The screen as a PNG. After a failure, it shows where the scene stopped. */
@@ -36,17 +41,15 @@ async function playScene(scene: Scene, context: SceneContext): Promise<void> {
 }
 
 export async function captureScene(
-  host: PreviewHost,
-  api: ApiServer,
+  { browserContext, previewUrl, api }: CaptureEnvironment,
   scene: Scene,
   variant: Variant,
 ): Promise<Capture> {
   const existingEmail = typeof scene.signIn === 'string' ? scene.signIn : undefined;
   const account = await api.signIn(existingEmail ?? `aki.${randomUUID().slice(0, 4)}@example.com`);
-  const app = await createAppPage(host, api, {
+  const app = await createAppPage(browserContext, previewUrl, api, {
     ...variant,
     height: scene.height ?? variant.height,
-    pixelRatio: PIXEL_RATIO,
   });
   const context = {
     ...app,

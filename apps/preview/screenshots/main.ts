@@ -12,6 +12,7 @@ import { listVariants } from './variants';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
 const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
 const SCENES_PER_OVERVIEW = 8;
+const PIXEL_RATIO = 2;
 
 const options = program
   .description('Captures the screens of the app into screenshots/.')
@@ -38,6 +39,8 @@ async function loadFeatures(): Promise<{ feature: string; scenes: Scene[] }[]> {
 const features = await loadFeatures();
 const host = await startPreviewHost();
 const api = await startApiServer();
+const browserContext = await host.createContext(PIXEL_RATIO);
+const environment = { browserContext, previewUrl: host.previewUrl, api };
 
 /** Writes each variant of `scene` and their contact sheet, and returns the images. */
 async function writeScene(feature: string, scene: Scene): Promise<Buffer[]> {
@@ -45,7 +48,7 @@ async function writeScene(feature: string, scene: Scene): Promise<Buffer[]> {
   mkdirSync(sceneDirectory, { recursive: true });
   const images = [];
   for (const variant of listVariants(scene).filter(({ name }) => name.match(options.variant))) {
-    const { image, errors } = await captureScene(host, api, scene, variant);
+    const { image, errors } = await captureScene(environment, scene, variant);
     writeFileSync(path.join(sceneDirectory, `${variant.name}.png`), image);
     images.push(image);
     for (const error of errors) {

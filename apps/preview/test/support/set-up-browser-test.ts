@@ -12,7 +12,7 @@ export async function setUpBrowserTest() {
 
   /** Launches the app on a new phone. An uncaught error on it fails the test. */
   async function openApp(options: DeviceOptions & LaunchOptions = {}) {
-    const app = await createAppPage(host, api, options);
+    const app = await createAppPage(await host.createContext(), host.previewUrl, api, options);
     onTestFinished(() => expect(app.errors).toEqual([]));
     await app.launch(options);
     return app;
