@@ -14,12 +14,18 @@ export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
-export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+/** Logs `error` if it is the server's fault, and sets the status and headers of `reply`. */
+export function prepareErrorReply(error: Error, reply: FastifyReply): ApiError {
   const apiError = toApiError(error);
-  if (apiError.status === 500) request.log.error({ err: error }, apiError.message);
-  if (apiError.status === 503) request.log.warn({ err: error }, apiError.message);
+  if (apiError.status === 500) reply.log.error({ err: error }, apiError.message);
+  if (apiError.status === 503) reply.log.warn({ err: error }, apiError.message);
   if (apiError.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
-  reply.status(apiError.status).send(apiError.toResponse());
+  reply.status(apiError.status);
+  return apiError;
+}
+
+export function handleError(error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  reply.send(prepareErrorReply(error, reply).toResponse());
 }
 
 export function handleNotFound(request: FastifyRequest): never {
