@@ -1,6 +1,5 @@
 import type { Place } from '@takeout/domain/places/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import type { IconName } from '../../ui/icon';
 import { ListItem } from '../../ui/list-item';
@@ -27,14 +26,13 @@ export function PlaceRow({
   icon = ICON_BY_PLACE_TYPE[place.placeType],
   onSelect,
 }: PlaceRowProps): ReactNode {
-  const { t } = useTranslation('place-search');
   const { name, area } = getPlaceLabel(place, useLocale());
   // A romanised name is followed by the Japanese one, which is what signs show.
-  const details = [name !== place.name && place.name, t(`placeType.${place.placeType}`), area];
+  const details = [name !== place.name && place.name, area];
   return (
     <ListItem
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ') || undefined}
       leading={<RowIcon name={icon} />}
       hasChevron={false}
       onPress={() => onSelect(place)}

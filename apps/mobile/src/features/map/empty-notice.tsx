@@ -1,31 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { getWiderRadiusKm } from '@takeout/domain/nearby/nearby-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFilters } from '../../components/filters/use-filters';
+import { useWidenAction } from '../../components/filters/use-widen-action';
 import { countActiveFilters } from '../../state/filters';
-import type { ButtonAction } from '../../ui/button';
 import { NoticeCard } from './notice-card';
 
 export function EmptyNotice({ isSearchedArea }: { isSearchedArea: boolean }): ReactNode {
-  const { t } = useTranslation(['map', 'filters']);
+  const { t } = useTranslation(['map', 'nearby', 'filters']);
   const navigation = useNavigation();
-  const { filters, setRadius, resetFilters } = useFilters();
+  const { filters, resetFilters } = useFilters();
+  const widenAction = useWidenAction();
   const hasFilters = countActiveFilters(filters) > 0;
-
-  function getAction(): ButtonAction {
-    const radiusKm = isSearchedArea ? null : getWiderRadiusKm(filters.radiusKm);
-    return radiusKm === null
-      ? { label: t('searchAnotherPlace'), onPress: () => navigation.navigate('PlaceSearch') }
-      : { label: t('widenRadius', { radiusKm }), onPress: () => setRadius(radiusKm) };
-  }
-
+  const searchAction = {
+    label: t('nearby:searchAnotherPlace'),
+    onPress: () => navigation.navigate('PlaceSearch'),
+  };
   return (
     <NoticeCard
       illustration="search"
-      title={isSearchedArea ? t('emptyArea') : t('emptyRadius', { radiusKm: filters.radiusKm })}
-      message={t(hasFilters ? 'emptyFilterHint' : 'emptyHint')}
-      action={getAction()}
+      title={
+        isSearchedArea ? t('emptyArea') : t('nearby:empty.title', { radiusKm: filters.radiusKm })
+      }
+      message={t(hasFilters ? 'nearby:empty.filteredMessage' : 'emptyHint')}
+      action={isSearchedArea ? searchAction : widenAction}
       secondaryAction={
         hasFilters ? { label: t('filters:clear'), onPress: resetFilters } : undefined
       }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { PlacedListing } from './pin-groups';
 
 /** The ids of one pin or of a stack of pins, or all results. */
@@ -28,7 +28,7 @@ export function useMapSelection(results: PlacedListing[]): MapSelection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!hasSelection) return undefined;
+      if (Platform.OS !== 'android' || !hasSelection) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setTarget([]);
         return true;

@@ -11,7 +11,6 @@ import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { NoResults } from './no-results';
-import { useWidenAction } from './use-widen-action';
 
 function EndOfList(): ReactNode {
   const { t } = useTranslation('nearby');

@@ -3,11 +3,11 @@ import { getWiderRadiusKm } from '@takeout/domain/nearby/nearby-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFilters } from '../../components/filters/use-filters';
+import { useWidenAction } from '../../components/filters/use-widen-action';
 import { countActiveFilters } from '../../state/filters';
 import { useSession } from '../../state/session/use-session';
 import type { ButtonAction } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { useWidenAction } from './use-widen-action';
 
 export function NoResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['nearby', 'filters']);

@@ -73,7 +73,7 @@ export function ExistingStopEditor({ stop, stops }: ExistingStopEditorProps): Re
           color="error"
           label={t('deleteStop')}
           isDisabled={isOffline || deletion.isPending}
-          onPress={confirmDeletion}
+          onPress={() => void confirmDeletion()}
         />
       }
       isRestored={editor.isRestored}

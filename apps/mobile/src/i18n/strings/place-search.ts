@@ -14,13 +14,6 @@ export const placeSearchStrings = defineStrings({
     noMatchHint: 'Check the spelling, or try a nearby station.',
     unavailable: 'Search unavailable',
     unavailableHint: 'Check your connection and try again.',
-    placeType: {
-      prefecture: 'Prefecture',
-      municipality: 'Area',
-      station: 'Station',
-      town: 'Neighbourhood',
-      address: 'Address',
-    },
     locationFailure: {
       denied: 'Location is off for this app. You can allow it in Settings.',
       no_fix: 'We couldn’t find your location. Check that location is on, then try again.',
@@ -40,13 +33,6 @@ export const placeSearchStrings = defineStrings({
     noMatchHint: '入力内容を確認するか、近くの駅名でお試しください。',
     unavailable: '検索を利用できません',
     unavailableHint: '通信環境を確認して、もう一度お試しください。',
-    placeType: {
-      prefecture: '都道府県',
-      municipality: '市区町村',
-      station: '駅',
-      town: '町名',
-      address: '住所',
-    },
     locationFailure: {
       denied: '位置情報の利用が許可されていません。設定から許可できます。',
       no_fix: '現在地を取得できませんでした。位置情報がオンか確認して、もう一度お試しください。',

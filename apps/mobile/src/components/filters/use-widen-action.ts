@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { getWiderRadiusKm } from '@takeout/domain/nearby/nearby-query';
 import { useTranslation } from 'react-i18next';
-import { useFilters } from '../../components/filters/use-filters';
 import type { ButtonAction } from '../../ui/button';
+import { useFilters } from './use-filters';
 
 /** Selects the next radius, or opens place search when the radius is already the widest. */
 export function useWidenAction(): ButtonAction {
