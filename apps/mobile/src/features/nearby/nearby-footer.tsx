@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWidenAction } from '../../components/filters/use-widen-action';
 import { ListingRowSkeleton } from '../../components/listing-row/listing-row-skeleton';
 import { LoadFailure } from '../../components/load-failure';
 import { filtersAtom } from '../../state/filters';
