@@ -12,6 +12,7 @@ import { prepareDatabase } from './prepare-database';
 import { SetupError } from './setup-error';
 
 const API_POOL_CONFIG = {
+  connectionTimeoutMillis: 3000,
   statement_timeout: 5000,
   // Frees the locks of a server process that has stopped answering.
   idle_in_transaction_session_timeout: 30_000,

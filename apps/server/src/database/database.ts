@@ -2,7 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
 
-const CONNECTION_TIMEOUT_MS = 3000;
+const CONNECTION_TIMEOUT_MS = 30_000;
 const MAX_CONNECTION_COUNT = 10;
 
 // By default pg parses a `date` as midnight in the time zone of the process.
