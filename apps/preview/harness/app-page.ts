@@ -13,7 +13,6 @@ const ACTION_TIMEOUT_MS = 30_000;
 
 export interface DeviceOptions {
   language?: Locale;
-  colorScheme?: 'light' | 'dark';
   width?: number;
   height?: number;
   fontScale?: number;
@@ -82,10 +81,9 @@ export async function createAppPage(
   api: ApiServer,
   device: DeviceOptions = {},
 ): Promise<AppPage> {
-  const { language = 'en', colorScheme = 'light', width = 390, height = 844 } = device;
+  const { language = 'en', width = 390, height = 844 } = device;
   const page = await browserContext.newPage();
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Storage belongs to an origin, so any file of the preview gives access to it.
   await page.goto(`${previewUrl}/metadata.json`);

@@ -4,7 +4,7 @@ import type { BrowserContext } from 'playwright-core';
 import type { ApiServer } from '../harness/api-server';
 import { createAppPage } from '../harness/app-page';
 import type { Scene, SceneContext } from './scene';
-import type { Variant } from './variants';
+import type { Device } from './variants';
 import { waitUntilIdle } from './wait-until-idle';
 
 export interface CaptureEnvironment {
@@ -15,8 +15,8 @@ export interface CaptureEnvironment {
 }
 
 export interface Capture {
-  /** The screen as a PNG. After a failure, it shows where the scene stopped. */
-  image: Buffer;
+  /** A PNG for each variant's name. After a failure, it shows where the scene stopped. */
+  images: Map<string, Buffer>;
   errors: unknown[];
 }
 
@@ -37,32 +37,36 @@ async function playScene(scene: Scene, context: SceneContext): Promise<void> {
   await scene.run?.(context);
   // The pointer would otherwise leave a hover state that a phone does not have.
   await context.page.mouse.move(0, 0);
-  await context.waitUntilIdle();
 }
 
 export async function captureScene(
   { browserContext, previewUrl, api }: CaptureEnvironment,
   scene: Scene,
-  variant: Variant,
+  device: Device,
 ): Promise<Capture> {
   const existingEmail = typeof scene.signIn === 'string' ? scene.signIn : undefined;
   const account = await api.signIn(existingEmail ?? `aki.${randomUUID().slice(0, 4)}@example.com`);
   const app = await createAppPage(browserContext, previewUrl, api, {
-    ...variant,
-    height: scene.height ?? variant.height,
+    ...device,
+    height: scene.height ?? device.height,
   });
   const context = {
     ...app,
     api,
     account,
-    language: variant.language,
+    language: device.language,
     waitUntilIdle: () => waitUntilIdle(app),
   };
 
   const errors: unknown[] = app.errors;
   await playScene(scene, context).catch((error: unknown) => errors.push(error));
-  const image = await app.page.screenshot({ animations: 'disabled' });
+  const images = new Map<string, Buffer>();
+  for (const { name, colorScheme } of device.variants) {
+    await app.page.emulateMedia({ colorScheme });
+    await waitUntilIdle(app);
+    images.set(name, await app.page.screenshot({ animations: 'disabled' }));
+  }
   await app.close();
   if (!existingEmail) await account.delete('/me');
-  return { image, errors };
+  return { images, errors };
 }

@@ -7,7 +7,7 @@ import { startPreviewHost } from '../harness/preview-host';
 import { captureScene } from './capture-scene';
 import { writeContactSheet } from './contact-sheet';
 import type { Scene } from './scene';
-import { listVariants } from './variants';
+import { listDevices } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
 const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
@@ -47,13 +47,16 @@ async function writeScene(feature: string, scene: Scene): Promise<Buffer[]> {
   const sceneDirectory = path.join(OUTPUT_DIRECTORY, feature, scene.name);
   mkdirSync(sceneDirectory, { recursive: true });
   const images = [];
-  for (const variant of listVariants(scene).filter(({ name }) => name.match(options.variant))) {
-    const { image, errors } = await captureScene(environment, scene, variant);
-    writeFileSync(path.join(sceneDirectory, `${variant.name}.png`), image);
-    images.push(image);
-    for (const error of errors) {
-      console.error(`${feature}/${scene.name} (${variant.name}) failed: ${String(error)}`);
+  for (const device of listDevices(scene, options.variant)) {
+    const capture = await captureScene(environment, scene, device);
+    for (const [variantName, image] of capture.images) {
+      writeFileSync(path.join(sceneDirectory, `${variantName}.png`), image);
+      images.push(image);
+    }
+    if (capture.errors.length > 0) {
+      console.error(`${feature}/${scene.name} failed: ${capture.errors.join('\n')}`);
       process.exitCode = 1;
+      break;
     }
   }
   if (images.length > 0) {

@@ -1,26 +1,56 @@
-import type { Locale } from '@takeout/domain/account/user';
+import { localeSchema, type Locale } from '@takeout/domain/account/user';
 import type { DeviceOptions } from '../harness/app-page';
 import type { Scene } from './scene';
 
-export interface Variant extends DeviceOptions {
+export interface Variant {
   name: string;
-  language: Locale;
+  colorScheme: 'light' | 'dark';
 }
 
-const COMMON_VARIANTS: Variant[] = [
-  { name: 'en-light', language: 'en' },
-  { name: 'ja-light', language: 'ja' },
-  { name: 'en-dark', language: 'en', colorScheme: 'dark' },
-  { name: 'ja-dark', language: 'ja', colorScheme: 'dark' },
-];
+/** The variants of one device share a launch, because the app follows a change of colour scheme. */
+export interface Device extends DeviceOptions {
+  language: Locale;
+  variants: Variant[];
+}
 
-const MAIN_VARIANTS: Variant[] = [
-  { name: 'en-narrow', language: 'en', width: 320, height: 640 },
-  { name: 'ja-narrow', language: 'ja', width: 320, height: 640 },
-  { name: 'en-large-text', language: 'en', fontScale: 2 },
-  { name: 'ja-large-text', language: 'ja', fontScale: 2 },
-];
+function createRegularDevice(language: Locale): Device {
+  const colorSchemes = ['light', 'dark'] as const;
+  return {
+    language,
+    variants: colorSchemes.map((colorScheme) => ({
+      name: `${language}-${colorScheme}`,
+      colorScheme,
+    })),
+  };
+}
 
-export function listVariants(scene: Scene): Variant[] {
-  return scene.isMain ? [...COMMON_VARIANTS, ...MAIN_VARIANTS] : COMMON_VARIANTS;
+function createConstrainedDevices(language: Locale): Device[] {
+  return [
+    {
+      language,
+      width: 320,
+      height: 640,
+      variants: [{ name: `${language}-narrow`, colorScheme: 'light' }],
+    },
+    {
+      language,
+      fontScale: 2,
+      variants: [{ name: `${language}-large-text`, colorScheme: 'light' }],
+    },
+  ];
+}
+
+const LANGUAGES = [...localeSchema.options].sort();
+
+/** Returns the devices that capture `scene`, each with its variants that match `variantPattern`. */
+export function listDevices(scene: Scene, variantPattern: string): Device[] {
+  return [
+    ...LANGUAGES.map(createRegularDevice),
+    ...(scene.isMain ? LANGUAGES.flatMap(createConstrainedDevices) : []),
+  ]
+    .map((device) => ({
+      ...device,
+      variants: device.variants.filter(({ name }) => name.match(variantPattern)),
+    }))
+    .filter((device) => device.variants.length > 0);
 }

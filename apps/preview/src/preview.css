@@ -21,30 +21,26 @@ textarea {
   border-radius: 48px;
 }
 
-/* The status bar and home indicator show where content would collide with them. */
+/* The camera cut-out and home indicator show where content would collide with them. */
 .ready::before,
 .ready::after {
+  content: '';
   position: fixed;
   z-index: 10000;
-  mix-blend-mode: difference;
+  border-radius: 16px;
   pointer-events: none;
 }
 
 .ready::before {
-  content: attr(data-time);
-  top: 14px;
-  left: 32px;
-  color: #fff;
-  font-size: 16px;
-  font-weight: 700;
+  inset: 10px calc(50% - 55px) auto;
+  height: 30px;
+  background: #000;
 }
 
 .ready::after {
-  content: '';
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
-  border-radius: 3px;
-  background: #fff;
+  background: #888;
 }
 
 .toast {

@@ -1,6 +1,5 @@
 import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regular';
 import { NotoSansJP_700Bold } from '@expo-google-fonts/noto-sans-jp/700Bold';
-import { getJapanTime } from '@takeout/domain/time/japan-time';
 import { toNavigationState } from '@takeout/mobile/dev/initial-route';
 import { skipOnboarding } from '@takeout/mobile/dev/skip-onboarding';
 import { App } from '@takeout/mobile/src/shell/app';
@@ -25,7 +24,6 @@ export async function startApp(): Promise<void> {
   ]);
   if (options.onboarding === 'skip') await skipOnboarding(services.database);
   if (options.fontScale !== 1) emulateFontScale(options.fontScale);
-  document.body.dataset.time = getJapanTime(services.clock.now());
 
   const navigationState = options.route ? toNavigationState(JSON.parse(options.route)) : undefined;
   registerRootComponent(() => <App services={services} initialNavigationState={navigationState} />);
