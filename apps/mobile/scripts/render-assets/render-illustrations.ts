@@ -15,7 +15,7 @@ const EMOJI_BY_NAME = {
   heart: 'red-heart',
   japan: 'map-of-japan',
   leaf: 'seedling',
-  location: 'round-pushpin',
+  location: 'compass',
   lock: 'locked',
   mail: 'envelope',
   map: 'world-map',

@@ -16,7 +16,7 @@ export function LoadFailure({ onRetry, isInline }: LoadFailureProps): ReactNode 
     <EmptyState
       illustration={isOffline ? 'offline' : 'warning'}
       title={t(isOffline ? 'offline' : 'loadFailed')}
-      message={t(isOffline ? 'errors:connection' : 'errors:api.service_unavailable')}
+      message={t(isOffline ? 'errors:connection' : 'errors:api.internal_error')}
       action={{ label: t('retry'), onPress: onRetry }}
       isInline={isInline}
     />

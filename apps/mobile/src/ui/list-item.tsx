@@ -18,6 +18,7 @@ interface ListItemProps {
   hasChevron?: boolean;
   /** Applies to the title and the icon. */
   color?: ColorName;
+  isTitleBold?: boolean;
   isDisabled?: boolean;
 }
 
@@ -32,6 +33,7 @@ export function ListItem({
   onPress,
   hasChevron = onPress !== undefined,
   color,
+  isTitleBold = true,
   isDisabled = false,
 }: ListItemProps): ReactNode {
   const style = [styles.row, isDisabled && styles.disabled];
@@ -40,7 +42,7 @@ export function ListItem({
       {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
       {leading}
       <View style={styles.body}>
-        <Text color={color} isBold>
+        <Text color={color} isBold={isTitleBold}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

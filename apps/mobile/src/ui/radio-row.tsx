@@ -16,6 +16,7 @@ export function RadioRow({ label, description, isSelected, onPress }: RadioRowPr
       <ListItem
         title={label}
         subtitle={description}
+        isTitleBold={isSelected}
         trailing={
           <Icon
             name={isSelected ? 'radio_button_checked' : 'radio_button_unchecked'}

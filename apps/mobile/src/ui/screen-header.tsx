@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
@@ -22,9 +22,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      {/* Mirrors the trailing width, which centres the title until the title needs the room. */}
+      <View style={[styles.leading, { width: trailingWidth }]}>
         {leading !== 'none' && (
           <IconButton
             icon={leading === 'back' ? 'arrow_back' : 'close'}
@@ -38,7 +40,12 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        style={styles.trailing}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -48,10 +55,16 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  side: { flexGrow: 1, minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
-  trailing: { justifyContent: 'flex-end' },
+  leading: { flexShrink: 1000, minWidth: TOUCH_TARGET },
+  trailing: {
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   title: { flexShrink: 1 },
 });

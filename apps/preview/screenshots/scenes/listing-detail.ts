@@ -4,6 +4,7 @@ import { getDemoListingId } from '@takeout/server/dev/seed/demo-listings';
 import { buildLongTextShop } from '../long-text-listing';
 import { openOwnListing } from '../own-listing-route';
 import type { Scene } from '../scene';
+import { scrollDown } from '../scroll-down';
 
 const shopParams = { listingId: getDemoListingId('Corner Bento') };
 const shopRoute = { name: 'ListingDetail', params: shopParams } as const;
@@ -15,8 +16,7 @@ export const scenes: Scene[] = [
   {
     name: 'scrolled',
     route: shopRoute,
-    run: ({ page }) =>
-      page.getByTestId('detail-scroll').evaluate((view) => view.scrollTo({ top: 560 })),
+    run: (app) => scrollDown(app, 560),
   },
   {
     name: 'truck',

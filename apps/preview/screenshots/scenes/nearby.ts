@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { scrollDown } from '../scroll-down';
 
 const KAMAKURA = { lat: 35.319, lng: 139.5505 };
 const LONDON = { lat: 51.5074, lng: -0.1278 };
@@ -10,14 +11,9 @@ async function searchForDish({ page, t }: SceneContext, text: string): Promise<v
   await response;
 }
 
-async function scrollList({ page, waitUntilIdle }: SceneContext, distance: number): Promise<void> {
-  await waitUntilIdle();
-  await page.getByTestId('nearby-list').evaluate((list, top) => list.scrollTo({ top }), distance);
-}
-
 export const scenes: Scene[] = [
   { name: 'list', isMain: true },
-  { name: 'scrolled', run: (app) => scrollList(app, 900) },
+  { name: 'scrolled', run: (app) => scrollDown(app, 900) },
   {
     name: 'filtered',
     async run({ page, t, language }) {

@@ -49,7 +49,7 @@ export function DetailContent({ listing }: { listing: ListingDetail }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.xl, paddingHorizontal: SPACING.lg },
+  sections: { gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   overview: { gap: SPACING.lg },
   description: { lineHeight: 25 },
 });

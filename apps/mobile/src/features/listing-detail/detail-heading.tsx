@@ -1,6 +1,7 @@
 import { formatDistance, getWalkingMinutes } from '@takeout/domain/geo/distance';
 import { getCategoryLabel } from '@takeout/domain/labels/category-labels';
 import type { ListingDetail } from '@takeout/domain/listing/listing';
+import { countCodePoints } from '@takeout/domain/text/text-schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ import { useTheme } from '../../ui/theme/theme-provider';
 import { SPACING } from '../../ui/theme/tokens';
 import { useIsNarrow } from '../../ui/use-is-narrow';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 interface DetailHeadingProps {
   listing: ListingDetail;
   status: CurrentListingStatus;
@@ -24,6 +27,7 @@ export function DetailHeading({ listing, status }: DetailHeadingProps): ReactNod
   const { t } = useTranslation('listing');
   const locale = useLocale();
   const isNarrow = useIsNarrow();
+  const isNameLong = countCodePoints(listing.name) > MAX_LARGE_NAME_LENGTH;
   const { icon, glyph } = getCategoryTheme(listing.category, useTheme());
   const { label, distanceMeters, currentStop } = status;
   const minuteCount = distanceMeters === null ? null : getWalkingMinutes(distanceMeters);
@@ -34,7 +38,7 @@ export function DetailHeading({ listing, status }: DetailHeadingProps): ReactNod
   ].filter(Boolean);
   return (
     <View style={styles.heading}>
-      <Text variant={isNarrow ? 'heading' : 'title'} selectable>
+      <Text variant={isNarrow || isNameLong ? 'heading' : 'title'} selectable>
         {listing.name}
       </Text>
       <View style={styles.facts}>

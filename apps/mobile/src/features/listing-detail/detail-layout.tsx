@@ -46,7 +46,7 @@ export function DetailLayout({ listing, children }: DetailLayoutProps): ReactNod
 const useStyles = createStyles(({ colors }) => ({
   content: {
     marginTop: -RADII.sheet,
-    paddingTop: RADII.sheet,
+    paddingTop: SPACING.md,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,

@@ -30,6 +30,7 @@ export function ModerationLinks({ listing }: { listing: ListingDetail }): ReactN
       <Divider />
       <ListItem
         icon="flag"
+        isTitleBold={false}
         title={t('report.title')}
         color="secondaryText"
         onPress={() => navigation.navigate('ReportListing', { listingId: listing.id })}
@@ -37,6 +38,7 @@ export function ModerationLinks({ listing }: { listing: ListingDetail }): ReactN
       <Divider />
       <ListItem
         icon="block"
+        isTitleBold={false}
         title={t('block.action')}
         color="secondaryText"
         hasChevron={false}

@@ -34,11 +34,16 @@ interface NearbyFooterProps {
 
 /** Whatever follows the rows, which is the whole content when there are none. */
 export function NearbyFooter({ results, searchText }: NearbyFooterProps): ReactNode {
+  const { t } = useTranslation('nearby');
   if (results.status === 'loading') return <ListingRowSkeleton />;
   if (results.status === 'error') return <LoadFailure isInline onRetry={results.refresh} />;
   if (results.listings.length === 0) return <NoResults searchText={searchText} />;
   if (results.isLoadingMore) return <Spinner />;
-  return results.hasMore ? null : <EndOfList />;
+  if (!results.hasMore) return <EndOfList />;
+  // Reaching the end during a refresh loads nothing, so the next page also has a button.
+  return results.hasRefreshFailed ? null : (
+    <Button variant="text" label={t('showMore')} onPress={results.loadMore} />
+  );
 }
 
 const styles = StyleSheet.create({

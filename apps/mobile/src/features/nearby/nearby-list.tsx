@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { CategoryTiles } from '../../components/filters/category-tiles';
 import { FilterChips } from '../../components/filters/filter-chips';
 import { ListingRow } from '../../components/listing-row/listing-row';
-import { ESTIMATED_ROW_HEIGHT } from '../../components/listing-row/row-layout';
+
 import { OfflineBanner } from '../../components/offline-banner';
 import { filtersAtom } from '../../state/filters';
 import { useNearbyListings } from '../../state/listings/use-nearby-listings';
@@ -18,6 +18,12 @@ import { NearbyFooter } from './nearby-footer';
 /** The chips are the list's first item, so that they stick while the tiles above scroll away. */
 const FILTER_CHIPS_ITEM = 'filter-chips';
 const STICKY_INDICES = [0];
+
+/**
+ * Half a row. The list mounts with the chips alone and sizes its container pool from this estimate,
+ * so a full row's height would leave too few containers for the rows that arrive later.
+ */
+const ESTIMATED_ITEM_HEIGHT = 56;
 
 type ListItem = NearbyListing | typeof FILTER_CHIPS_ITEM;
 
@@ -62,7 +68,7 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
         renderItem={renderItem}
         keyExtractor={(item) => (item === FILTER_CHIPS_ITEM ? item : item.id)}
         getItemType={(item) => (item === FILTER_CHIPS_ITEM ? item : 'listing')}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
         recycleItems={false}
         stickyHeaderIndices={STICKY_INDICES}
         ListHeaderComponent={CategoryTiles}

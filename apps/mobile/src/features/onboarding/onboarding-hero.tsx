@@ -30,7 +30,7 @@ export function OnboardingHero(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   hero: {
     flexGrow: 1,
-    maxHeight: 400,
+    maxHeight: 360,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SPACING.xl,

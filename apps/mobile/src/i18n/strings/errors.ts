@@ -45,7 +45,7 @@ export const errorsStrings = defineStrings({
       payload_too_large: 'That is too large to send.',
       too_many_attempts: 'Too many attempts. Try again later.',
       rate_limited: 'Too many requests. Wait a moment and try again.',
-      internal_error: 'Something went wrong on our side. Try again.',
+      internal_error: 'Something went wrong on our side.',
       mail_unavailable: 'Sign-in unavailable, try again',
       service_unavailable: 'The service is unavailable right now. Try again shortly.',
     },

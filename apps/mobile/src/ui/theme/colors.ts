@@ -15,7 +15,7 @@ export const LIGHT_COLORS = {
   warningTint: '#FBF0D9',
   error: '#B3261E',
   onError: '#FFFFFF',
-  errorTint: '#FBE7E4',
+  errorTint: '#FCEBE8',
   eco: '#0B6E63',
   onEco: '#FFFFFF',
   ecoTint: '#DFF3EF',

@@ -4,7 +4,7 @@ import { Platform, type TextStyle } from 'react-native';
 export const FONT_FAMILY = Platform.select({ ios: 'System', default: 'Noto Sans JP' });
 
 export const TEXT_VARIANTS = {
-  title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  title: { fontSize: 28, lineHeight: 37, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 30, fontWeight: '700' },
   section: { fontSize: 19, lineHeight: 26, fontWeight: '700' },
   name: { fontSize: 17, lineHeight: 24, fontWeight: '700' },
