@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@takeout/domain/text/search-text';
 import type { Database } from '../../database/database';
 
 /** Up to this many matches, sorting them all is faster than testing the nearest listings in turn. */
-const MAX_SORTED_MATCH_COUNT = 2000;
+export const MAX_SORTED_MATCH_COUNT = 2000;
 
 export type TextFilter =
   | { kind: 'none' }
