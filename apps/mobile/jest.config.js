@@ -40,6 +40,7 @@ const unitProject = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [unitProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
