@@ -9,7 +9,8 @@ import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field-error';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/create-styles';
-import { DISABLED_OPACITY, RADII, SPACING } from '../../ui/theme/tokens';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../ui/theme/tokens';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { LocationNotice } from '../place-search/location-notice';
 import { useLocationRequest } from '../place-search/use-location-request';
 import { usePinCamera } from './use-pin-camera';
@@ -21,17 +22,12 @@ interface PinPickerProps {
   onChange: (position: Coordinates) => void;
   /** A translated message. */
   error?: string;
-  isDisabled?: boolean;
 }
 
-export function PinPicker({
-  position,
-  onChange,
-  error,
-  isDisabled = false,
-}: PinPickerProps): ReactNode {
+export function PinPicker({ position, onChange, error }: PinPickerProps): ReactNode {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { MapView, haptics } = useServices();
   const devicePosition = useDevicePosition();
   const locationRequest = useLocationRequest(useLocationActions().requestLocation, {
@@ -40,17 +36,35 @@ export function PinPicker({
   const { cameraRef, initialRegion, markAsVisible } = usePinCamera(position);
 
   function movePin(newPosition: Coordinates): void {
-    if (isDisabled) return;
     haptics.play('selection');
     markAsVisible(newPosition);
     onChange(newPosition);
   }
 
+  const currentPositionButton = (
+    <Button
+      variant="secondary"
+      size="small"
+      icon="my_location"
+      label={t('pin.useCurrentPosition')}
+      isBusy={locationRequest.isPending}
+      onPress={locationRequest.start}
+      style={!isNarrow && styles.floatingButton}
+    />
+  );
+  // The messages come before the map, because a map often continues below the fold.
   return (
     <View style={styles.picker}>
-      <View
-        style={[styles.frame, error !== undefined && styles.invalid, isDisabled && styles.disabled]}
-      >
+      {error === undefined ? (
+        <Text variant="meta" color="secondaryText">
+          {t(position ? 'pin.moveHint' : 'pin.addHint')}
+        </Text>
+      ) : (
+        <FieldError message={error} />
+      )}
+      {isNarrow && currentPositionButton}
+      {locationRequest.failure && <LocationNotice reason={locationRequest.failure} />}
+      <View style={[styles.frame, error !== undefined && styles.invalid]}>
         <MapView
           cameraRef={cameraRef}
           initialRegion={initialRegion}
@@ -61,27 +75,11 @@ export function PinPicker({
               : undefined
           }
           userPosition={devicePosition}
-          isInteractive={!isDisabled}
           onPress={movePin}
           style={StyleSheet.absoluteFill}
         />
+        {!isNarrow && currentPositionButton}
       </View>
-      {error === undefined ? (
-        <Text variant="meta" color="secondaryText">
-          {t(position ? 'pin.moveHint' : 'pin.addHint')}
-        </Text>
-      ) : (
-        <FieldError message={error} />
-      )}
-      <Button
-        variant="secondary"
-        icon="my_location"
-        label={t('pin.useCurrentPosition')}
-        isBusy={locationRequest.isPending}
-        isDisabled={isDisabled}
-        onPress={locationRequest.start}
-      />
-      {locationRequest.failure && <LocationNotice reason={locationRequest.failure} />}
     </View>
   );
 }
@@ -89,7 +87,7 @@ export function PinPicker({
 const useStyles = createStyles(({ colors }) => ({
   picker: { gap: SPACING.sm },
   frame: {
-    height: 220,
+    height: 260,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -97,5 +95,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   invalid: { borderWidth: 2, borderColor: colors.error },
-  disabled: { opacity: DISABLED_OPACITY },
+  floatingButton: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    backgroundColor: colors.surface,
+    ...FLOATING_SHADOW,
+  },
 }));

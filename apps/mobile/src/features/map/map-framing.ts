@@ -8,16 +8,19 @@ import type { MapArea } from '../../state/listings/use-map-listings';
 /** The width of the world, in points, at zoom 0. */
 export const TILE_SIZE = 256;
 
-const FRAMED_LISTING_COUNT = 10;
+/** Rounding keeps clusters the same while the map is panned. */
+const ZOOM_STEP = 0.25;
+const FRAMED_LISTING_COUNT = 6;
 const MIN_OVERVIEW_RADIUS_METERS = 400;
 const MIN_CLUSTER_RADIUS_METERS = 40;
 const MIN_SEARCH_RADIUS_METERS = 100;
 /** Keeps the outermost pins clear of the edges. */
 const MARGIN_FACTOR = 1.25;
 
-/** The nearest whole zoom level of a map that shows `region` across `mapWidth` points. */
+/** The zoom level of a map that shows `region` across `mapWidth` points. */
 export function getZoom(region: MapRegion, mapWidth: number): number {
-  return Math.round(Math.log2((360 * mapWidth) / (TILE_SIZE * region.lngDelta)));
+  const zoom = Math.log2((360 * mapWidth) / (TILE_SIZE * region.lngDelta));
+  return Math.round(zoom / ZOOM_STEP) * ZOOM_STEP;
 }
 
 /** The circle through the corners of `region`. */

@@ -5,6 +5,7 @@ import { useIsOffline } from '../../state/connectivity';
 import { useLocationActions } from '../../state/location/use-location-actions';
 import { useReferencePoint } from '../../state/location/use-reference-point';
 import { EmptyNotice } from './empty-notice';
+import { needsZoomIn } from './map-framing';
 import { NoticeCard } from './notice-card';
 import type { MapModel } from './use-map-model';
 
@@ -43,7 +44,8 @@ export function MapNotice({ model }: { model: MapModel }): ReactNode {
       />
     );
   }
-  if (results.status === 'ready' && results.listings.length === 0) {
+  const isAreaCovered = areaSearch.area && !needsZoomIn(areaSearch.area, results.hasMore);
+  if (results.status === 'ready' && results.listings.length === 0 && isAreaCovered) {
     return <EmptyNotice isSearchedArea={areaSearch.searchedArea !== null} />;
   }
   return null;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { OfflineBanner } from '../../components/offline-banner';
+import { useIsOffline } from '../../state/connectivity';
 import { useReferencePoint } from '../../state/location/use-reference-point';
 import { Button } from '../../ui/button';
 import { Icon, type IconName } from '../../ui/icon';
@@ -12,16 +13,21 @@ import { FLOATING_SHADOW, RADII, SPACING } from '../../ui/theme/tokens';
 import { needsZoomIn } from './map-framing';
 import type { MapModel } from './use-map-model';
 
-/** The offline banner, and under it "Search this area" or the state of the query. */
+/** Why the pins may be out of date, and under it "Search this area" or the state of the query. */
 export function MapStatus({ model }: { model: MapModel }): ReactNode {
+  const { t } = useTranslation('offline');
   const styles = useStyles();
+  const isOffline = useIsOffline();
   const { results } = model;
   return (
     <View style={styles.status}>
-      {results.status === 'ready' && (
+      {!isOffline && (
         <OfflineBanner hasRefreshFailed={results.hasRefreshFailed} onRetry={results.refresh} />
       )}
       <View style={styles.center}>
+        {isOffline && results.status === 'ready' && (
+          <StatusPill icon="cloud_off-fill" message={t('offline')} />
+        )}
         <QueryStatus model={model} />
       </View>
     </View>
@@ -70,8 +76,14 @@ function StatusPill({ message, icon }: { message: string; icon?: IconName }): Re
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  status: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  center: { alignItems: 'center', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  status: { pointerEvents: 'box-none' },
+  center: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,18 +1,20 @@
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
+import { getDistanceMeters } from '@takeout/domain/geo/distance';
 import type { NearbyListing } from '@takeout/domain/nearby/nearby-query';
 import Supercluster from 'supercluster';
 import { TILE_SIZE } from './map-framing';
 
-/** In points. A little more than the visible width of a pin. */
-const CLUSTER_RADIUS = 44;
-/** Pins that still overlap at this zoom, about 20 m apart, count as being at one coordinate. */
-const MAX_CLUSTER_ZOOM = 18;
+/** In points. Pins that are closer than this hide a part of each other's icon. */
+const CLUSTER_RADIUS = 28;
+const MAX_CLUSTER_ZOOM = 19;
+/** Pins this close to their centre count as being at one coordinate. */
+const STACK_RADIUS_METERS = 10;
 
 export type PlacedListing = NearbyListing & Coordinates;
 
 export type PinGroup =
   | { kind: 'single'; id: string; position: Coordinates; listing: PlacedListing }
-  /** Zooming in splits a "cluster". No zoom splits a "stack". */
+  /** Zooming in splits a "cluster". The pins of a "stack" are at one coordinate. */
   | { kind: 'cluster' | 'stack'; id: string; position: Coordinates; listings: PlacedListing[] };
 
 export function isPlaced(listing: NearbyListing): listing is PlacedListing {
@@ -21,9 +23,11 @@ export function isPlaced(listing: NearbyListing): listing is PlacedListing {
 
 /** Merges the pins that would overlap at `zoom`. Each listing is in exactly one group. */
 export function groupPins(listings: PlacedListing[], zoom: number): PinGroup[] {
+  const clampedZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
   const index = new Supercluster<{ listing: PlacedListing }, object>({
     radius: CLUSTER_RADIUS,
-    extent: TILE_SIZE,
+    // Supercluster rounds the zoom down, so the fraction scales its tiles instead.
+    extent: TILE_SIZE * 2 ** (clampedZoom % 1),
     maxZoom: MAX_CLUSTER_ZOOM,
   }).load(
     listings.map((listing) => ({
@@ -33,7 +37,7 @@ export function groupPins(listings: PlacedListing[], zoom: number): PinGroup[] {
     })),
   );
 
-  const features = index.getClusters([-180, -90, 180, 90], Math.min(zoom, MAX_CLUSTER_ZOOM));
+  const features = index.getClusters([-180, -90, 180, 90], clampedZoom);
   return features.map(({ geometry, properties }) => {
     const [lng, lat] = geometry.coordinates as [number, number];
     const position = { lat, lng };
@@ -42,8 +46,11 @@ export function groupPins(listings: PlacedListing[], zoom: number): PinGroup[] {
     }
     const clusterId = properties.cluster_id;
     const members = index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.listing);
+    const isStack = members.every(
+      (member) => getDistanceMeters(position, member) <= STACK_RADIUS_METERS,
+    );
     return {
-      kind: index.getClusterExpansionZoom(clusterId) > MAX_CLUSTER_ZOOM ? 'stack' : 'cluster',
+      kind: isStack ? 'stack' : 'cluster',
       // Unlike `clusterId`, this id lasts as long as the members do, and so does the native marker.
       id: `${members[0]?.id}+${members.length}`,
       position,

@@ -23,7 +23,7 @@ export function useMapModel(bottomPadding: number): MapModel {
   const listings = useMemo(() => results.listings.filter(isPlaced), [results.listings]);
   const selection = useMapSelection(listings);
   const camera = useMapCamera({
-    overviewCenter: isFollowing ? area : null,
+    overviewCenter: isFollowing && !selection.isAll ? area : null,
     overviewRadiusMeters:
       area && results.status !== 'loading' ? getOverviewRadiusMeters(area, listings) : null,
     selectedPosition: isFollowing ? null : selection.position,

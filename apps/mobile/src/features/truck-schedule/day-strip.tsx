@@ -78,7 +78,7 @@ function Day(props: DayStripProps & { date: string }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { flexDirection: 'row', marginHorizontal: -2 },
+  strip: { flexDirection: 'row', marginBottom: SPACING.xs, marginHorizontal: -2 },
   // Takes most of the screen's margins, so that a day is 44 points wide on a 320-point phone.
   wideStrip: { marginHorizontal: -SPACING.md },
   target: { flex: 1, paddingHorizontal: 2 },

@@ -43,7 +43,7 @@ export function ExistingStopEditor({ stop, stops }: ExistingStopEditorProps): Re
   function close(message: string): void {
     toast.show(message, 'success');
     editor.clearDraft();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function confirmDeletion(): Promise<void> {

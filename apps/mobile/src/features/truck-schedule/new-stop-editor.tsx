@@ -12,7 +12,7 @@ import { useServices } from '../../services/services-context';
 import { ButtonRow } from '../../ui/button-row';
 import { getDefaultDate } from './stop-defaults';
 import { StopFields } from './stop-fields';
-import { createStopFormValues } from './stop-form-values';
+import { createStopFormValues, getNewStopDraftKey } from './stop-form-values';
 import { useStopEditor, type SaveAction } from './use-stop-editor';
 
 interface NewStopEditorProps {
@@ -32,7 +32,7 @@ export function NewStopEditor({ listingId, date, stops }: NewStopEditorProps): R
     return createStopFormValues(listingId, { id: createId(), date: firstDate }, stops);
   });
   const editor = useStopEditor({
-    draftKey: `${listingId}.stop.new`,
+    draftKey: getNewStopDraftKey(listingId),
     defaultValues,
     stops,
     onSaved: handleSaved,
@@ -45,6 +45,7 @@ export function NewStopEditor({ listingId, date, stops }: NewStopEditorProps): R
       t('added', { count: savedStops.length, date: formatDate(lastDate, locale) }),
       'success',
     );
+    if (!navigation.isFocused()) return;
     if (action !== 'saveAndAddNext') return navigation.goBack();
     const schedule = [...stops, ...savedStops].sort(compareStops);
     const nextDate = getDefaultDate(schedule, addDays(lastDate, 1), clock.now());

@@ -18,8 +18,6 @@ const MAX_EARLIER_LOCATION_COUNT = 8;
 
 type TimesOfDay = Pick<ScheduleStop, 'start' | 'end'>;
 
-export type StopLocation = Pick<ScheduleStop, 'placeName' | 'lat' | 'lng'>;
-
 /** The times of the last of the ascending `stops`, or lunchtime when there is none. */
 export function getDefaultTimes(stops: ScheduleStop[]): TimesOfDay {
   const { start, end } = stops.findLast((stop) => !stop.isCancelled) ?? LUNCH_TIMES;
@@ -46,11 +44,11 @@ export function getDefaultDate(stops: ScheduleStop[], earliestDate: string, now:
   return candidates.find((date) => !hasActiveStopOn(stops, date)) ?? firstDate;
 }
 
-/** One location per name, as it was last used in the ascending `stops`, latest first. */
-export function listEarlierLocations(stops: ScheduleStop[]): StopLocation[] {
-  const locationsByName = new Map<string, StopLocation>();
-  for (const { placeName, lat, lng } of [...stops].reverse()) {
-    if (!locationsByName.has(placeName)) locationsByName.set(placeName, { placeName, lat, lng });
+/** The last of the ascending `stops` at each named location, latest first. */
+export function listEarlierLocations(stops: ScheduleStop[]): ScheduleStop[] {
+  const stopsByName = new Map<string, ScheduleStop>();
+  for (const stop of [...stops].reverse()) {
+    if (!stopsByName.has(stop.placeName)) stopsByName.set(stop.placeName, stop);
   }
-  return [...locationsByName.values()].slice(0, MAX_EARLIER_LOCATION_COUNT);
+  return [...stopsByName.values()].slice(0, MAX_EARLIER_LOCATION_COUNT);
 }

@@ -14,6 +14,8 @@ export interface StopFormValues extends Omit<ScheduleStop, 'id' | 'date' | 'lat'
   days: [StopDay, ...StopDay[]];
   lat: number | null;
   lng: number | null;
+  /** Until it is true, reusing an earlier location also reuses its times. */
+  areTimesChosen: boolean;
 }
 
 export type StopForm = UseFormReturn<StopFormValues, unknown, ScheduleStop[]>;
@@ -26,8 +28,13 @@ export const stopFormSchema = z
   )
   .transform(({ days, ...fields }) => days.map((day): ScheduleStop => ({ ...fields, ...day })));
 
+/** The key under which the listing editor also looks for unsaved input in its schedule section. */
+export function getNewStopDraftKey(listingId: string): string {
+  return `${listingId}.TruckSchedule`;
+}
+
 export function toStopFormValues({ id, date, ...fields }: ScheduleStop): StopFormValues {
-  return { ...fields, days: [{ id, date }] };
+  return { ...fields, days: [{ id, date }], areTimesChosen: true };
 }
 
 export function createStopFormValues(
@@ -35,8 +42,16 @@ export function createStopFormValues(
   day: StopDay,
   stops: ScheduleStop[],
 ): StopFormValues {
-  const location = { placeName: '', lat: null, lng: null };
-  return { listingId, days: [day], ...getDefaultTimes(stops), ...location, isCancelled: false };
+  return {
+    listingId,
+    days: [day],
+    ...getDefaultTimes(stops),
+    areTimesChosen: false,
+    placeName: '',
+    lat: null,
+    lng: null,
+    isCancelled: false,
+  };
 }
 
 /** Adds or removes `day` by its date. The only remaining day cannot be removed. */

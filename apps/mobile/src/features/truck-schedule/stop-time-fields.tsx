@@ -43,6 +43,11 @@ export function StopTimeFields({ form, stops }: StopTimeFieldsProps): ReactNode 
     });
   }
 
+  function chooseTimes(times: { start?: string; end: string }): void {
+    form.setValue('areTimesChosen', true);
+    setStopTimes(form, times);
+  }
+
   const errorCode = (errors.start ?? errors.end)?.message;
   const overlapMessage = errorCode === 'overlap' ? getOverlapMessage() : undefined;
   return (
@@ -77,7 +82,7 @@ export function StopTimeFields({ form, stops }: StopTimeFieldsProps): ReactNode 
             value={end}
             isEndTime
             isInvalid={errorCode !== undefined}
-            onChange={(newEnd) => setStopTimes(form, { end: newEnd })}
+            onChange={(newEnd) => chooseTimes({ end: newEnd })}
           />
         </View>
       </View>

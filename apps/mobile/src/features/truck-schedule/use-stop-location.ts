@@ -1,21 +1,21 @@
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import type { Place } from '@takeout/domain/places/place';
+import type { ScheduleStop } from '@takeout/domain/stops/schedule-stop';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { getPlaceLabel } from '../../components/place-search/place-label';
 import { useLocale } from '../../i18n/use-locale';
 import { useServices } from '../../services/services-context';
-import type { StopLocation } from './stop-defaults';
-import type { StopForm } from './stop-form-values';
+import { setStopTimes, type StopForm } from './stop-form-values';
 
 interface StopLocationActions {
-  reuseLocation: (location: StopLocation) => void;
+  reuseLocation: (stop: ScheduleStop) => void;
   selectPlace: (place: Place) => void;
   movePin: (position: Coordinates) => void;
 }
 
 /** Sets a stop's pin, and suggests its name without ever replacing one that the operator typed. */
-export function useStopLocation(form: StopForm, earlier: StopLocation[]): StopLocationActions {
+export function useStopLocation(form: StopForm, earlierStops: ScheduleStop[]): StopLocationActions {
   const locale = useLocale();
   const { reverseGeocoder } = useServices();
   const suggestedName = useRef('');
@@ -41,14 +41,16 @@ export function useStopLocation(form: StopForm, earlier: StopLocation[]): StopLo
   }
 
   return {
-    reuseLocation(location) {
-      setPosition(location);
-      setName(location.placeName);
+    reuseLocation(stop) {
+      setPosition(stop);
+      setName(stop.placeName);
+      if (!form.getValues('areTimesChosen'))
+        setStopTimes(form, { start: stop.start, end: stop.end });
     },
     selectPlace(place) {
       const name = form.getValues('placeName');
       const namesAnotherPlace =
-        name === suggestedName.current || earlier.some(({ placeName }) => placeName === name);
+        name === suggestedName.current || earlierStops.some(({ placeName }) => placeName === name);
       setPosition(place);
       if (isNameBlank() || namesAnotherPlace) setName(getPlaceLabel(place, locale).name);
     },

@@ -15,6 +15,7 @@ import { CopyResultBanner } from './copy-result-banner';
 import { DayStrip } from './day-strip';
 import { getNextWeek, getPreviousWeek, hasActiveStopOn } from './schedule-weeks';
 import { getDefaultDate } from './stop-defaults';
+import { UnsavedStopBanner } from './unsaved-stop-banner';
 import { useDisplayedWeek } from './use-displayed-week';
 import { useScheduleStops } from './use-schedule-stops';
 import { useWeekCopy } from './use-week-copy';
@@ -72,6 +73,7 @@ export function WeekSchedule({ listing }: { listing: ListingDetail }): ReactNode
           getLabel={(date) => t('addStopOn', { date: formatDate(date, locale) })}
           onPress={(date) => openEditor({ date })}
         />
+        <UnsavedStopBanner listingId={listing.id} />
         {weekCopy.result && <CopyResultBanner result={weekCopy.result} />}
         <WeekStopList stops={weekStops} onSelect={({ id }) => openEditor({ stopId: id })} />
       </View>
