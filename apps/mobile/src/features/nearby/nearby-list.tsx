@@ -7,6 +7,7 @@ import { CategoryTiles } from '../../components/filters/category-tiles';
 import { FilterChips } from '../../components/filters/filter-chips';
 import { ListingRow } from '../../components/listing-row/listing-row';
 
+import { ESTIMATED_ROW_HEIGHT } from '../../components/listing-row/row-layout';
 import { OfflineBanner } from '../../components/offline-banner';
 import { filtersAtom } from '../../state/filters';
 import { useNearbyListings } from '../../state/listings/use-nearby-listings';
@@ -20,10 +21,10 @@ const FILTER_CHIPS_ITEM = 'filter-chips';
 const STICKY_INDICES = [0];
 
 /**
- * Half a row. The list mounts with the chips alone and sizes its container pool from this estimate,
- * so a full row's height would leave too few containers for the rows that arrive later.
+ * Fits the chips at the largest font scale. The list mounts with this item alone and sizes its
+ * container pool from it, so a stated height also leaves enough containers for the rows.
  */
-const ESTIMATED_ITEM_HEIGHT = 56;
+const FILTER_CHIPS_HEIGHT = 60;
 
 type ListItem = NearbyListing | typeof FILTER_CHIPS_ITEM;
 
@@ -68,7 +69,8 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
         renderItem={renderItem}
         keyExtractor={(item) => (item === FILTER_CHIPS_ITEM ? item : item.id)}
         getItemType={(item) => (item === FILTER_CHIPS_ITEM ? item : 'listing')}
-        estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        getFixedItemSize={(item) => (item === FILTER_CHIPS_ITEM ? FILTER_CHIPS_HEIGHT : undefined)}
         recycleItems={false}
         stickyHeaderIndices={STICKY_INDICES}
         ListHeaderComponent={CategoryTiles}
@@ -86,5 +88,9 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   list: { flex: 1 },
-  chips: { backgroundColor: colors.background },
+  chips: {
+    height: FILTER_CHIPS_HEIGHT,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
 }));
