@@ -17,7 +17,7 @@ export const DEMO_OPERATOR_EMAIL = `operator@${SEED_EMAIL_DOMAIN}`;
 const DEMO_OPERATOR_LISTING_NAMES = ['Corner Bento', 'Spice Wagon'];
 
 const RANDOM_SEED = 7;
-const AREA_RADIUS_DEGREES = 0.0014;
+const AREA_RADIUS_DEGREES = 0.0028;
 const SCHEDULE_DAY_COUNT = 10;
 const SOLD_OUT_SHOP_NAME = 'Daikan Burger';
 
