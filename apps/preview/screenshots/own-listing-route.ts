@@ -3,7 +3,7 @@ import type { SceneContext } from './scene';
 
 /** Returns a `prepare` step that starts the app on the first listing from `buildListings`. */
 export function openOwnListing(
-  name: 'ListingDetail' | 'EcoBoxPass',
+  name: 'ListingDetail' | 'EcoBoxPass' | 'ListingEditor',
 ): (context: SceneContext) => Promise<LaunchOptions> {
   return async ({ account }) => {
     const { items } = (await account.get('/me/listings')).json();

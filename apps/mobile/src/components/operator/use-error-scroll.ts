@@ -9,7 +9,7 @@ interface ErrorScroll {
   scrollToFirstError: (fieldNames: string[]) => void;
 }
 
-/** For fields that cannot take focus. react-hook-form reveals an invalid text input by focusing it. */
+/** For long forms: react-hook-form only focuses an invalid input, which may already have focus. */
 export function useErrorScroll(): ErrorScroll {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const offsetsByField = useRef(new Map<string, number>());

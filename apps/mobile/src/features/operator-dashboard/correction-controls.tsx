@@ -3,12 +3,14 @@ import type { ListingDetail } from '@takeout/domain/listing/listing';
 import { getJapanClosingTime } from '@takeout/domain/time/japan-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SaveButton } from '../../components/operator/save-button';
 import { useServices } from '../../services/services-context';
 import { useNow } from '../../state/now';
 import { useListingMutation } from '../../state/operator/use-listing-mutation';
 import { Banner } from '../../ui/banner';
 import { ButtonRow } from '../../ui/button-row';
+import { SPACING } from '../../ui/theme/tokens';
 import {
   getCorrections,
   sendCorrection,
@@ -43,7 +45,10 @@ export function CorrectionControls({ listing }: { listing: ListingDetail }): Rea
     if (correction.kind === 'closure') return t('applied.closure');
     return correction.kind === 'soldOut'
       ? t('applied.soldOut', { time: getJapanClosingTime(correction.endsAt) })
-      : t('applied.cancellation', correction.stop);
+      : t('applied.cancellation', {
+          placeName: correction.stop.placeName,
+          start: correction.stop.start,
+        });
   }
 
   return (
@@ -59,6 +64,7 @@ export function CorrectionControls({ listing }: { listing: ListingDetail }): Rea
               icon={ICONS[kind]}
               label={t(`apply.${kind}`)}
               isBusy={isBusy}
+              style={styles.button}
               isDisabled={!correction || (isPending && !isBusy)}
               onPress={() => correction && changeCorrection(correction, true)}
             />
@@ -86,3 +92,5 @@ export function CorrectionControls({ listing }: { listing: ListingDetail }): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm } });

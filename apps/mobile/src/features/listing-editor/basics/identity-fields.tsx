@@ -4,6 +4,7 @@ import { MAX_NAME_LENGTH } from '@takeout/domain/listing/listing-input';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
 import { useLocale } from '../../../i18n/use-locale';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { EditorTextField } from '../editor-text-field';
@@ -17,9 +18,10 @@ interface IdentityFieldsProps {
   form: UseFormReturn<BasicsValues, unknown, BasicsOutput>;
   /** Suggestions would move the pin, so they are offered only without one. */
   hasPin: boolean;
+  onNameLayout?: ViewProps['onLayout'];
 }
 
-export function IdentityFields({ form, hasPin }: IdentityFieldsProps): ReactNode {
+export function IdentityFields({ form, hasPin, onNameLayout }: IdentityFieldsProps): ReactNode {
   const { t } = useTranslation('listing-sections');
   const locale = useLocale();
   const { control } = form;
@@ -37,14 +39,16 @@ export function IdentityFields({ form, hasPin }: IdentityFieldsProps): ReactNode
         value={type.value}
         onChange={type.onChange}
       />
-      <EditorTextField
-        control={control}
-        name="name"
-        label={t('basics.name')}
-        placeholder={t('basics.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
-      />
+      <View onLayout={onNameLayout}>
+        <EditorTextField
+          control={control}
+          name="name"
+          label={t('basics.name')}
+          placeholder={t('basics.namePlaceholder')}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+        />
+      </View>
       {type.value === 'shop' && !hasPin && <NameSuggestions form={form} />}
       <CategoryPicker value={category.value} onChange={category.onChange} />
     </>

@@ -6,6 +6,7 @@ import { SaveButton } from '../../../components/operator/save-button';
 import { useServices } from '../../../services/services-context';
 import { useDraftForm } from '../../../state/operator/use-draft-form';
 import { useListingMutation } from '../../../state/operator/use-listing-mutation';
+import { useRefreshUser } from '../../../state/session/use-session';
 import { Text } from '../../../ui/text';
 import { useEditorNavigation } from '../editor-navigation';
 import { basicsFormSchema, toListingFields, type BasicsOutput } from './basics-form';
@@ -14,6 +15,7 @@ import { IdentityFields } from './identity-fields';
 export function NewListingScreen({ ownListings }: { ownListings: ListingDetail[] }): ReactNode {
   const { t } = useTranslation('listing-editor');
   const navigation = useEditorNavigation();
+  const refreshUser = useRefreshUser();
   const [id] = useState(useServices().createId);
   const { form, isRestored, clearDraft } = useDraftForm({
     draftKey: 'new-listing',
@@ -40,6 +42,8 @@ export function NewListingScreen({ ownListings }: { ownListings: ListingDetail[]
 
   function openOverview(listing: ListingDetail): void {
     clearDraft();
+    // The first listing makes the user an operator.
+    void refreshUser();
     navigation.replace('ListingEditor', { listingId: listing.id });
   }
 

@@ -34,9 +34,9 @@ export function PhotoSection(): ReactNode {
             onPress={() => setOpenPhotoId(photo.id)}
           />
         ))}
-        {uploads.map(
-          (upload) => upload.status !== 'failed' && <UploadTile key={upload.id} upload={upload} />,
-        )}
+        {uploads.map((upload) => (
+          <UploadTile key={upload.id} upload={upload} />
+        ))}
         {photoCount < MAX_PHOTO_COUNT && (
           <AddPhotoTile
             photoCount={photoCount}

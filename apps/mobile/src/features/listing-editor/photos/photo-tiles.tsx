@@ -47,17 +47,21 @@ export function UploadTile({ upload }: { upload: PhotoUpload }): ReactNode {
   const { t } = useTranslation('listing-editor');
   const { colors } = useTheme();
   const styles = useStyles();
-  const isUploading = upload.status === 'uploading';
-  const label = t(isUploading ? 'photos.uploading' : 'photos.waiting');
+  const { status, image } = upload;
   return (
-    <View accessible role="progressbar" aria-label={label} style={useCellStyle()}>
+    <View
+      accessible
+      role={status === 'failed' ? 'img' : 'progressbar'}
+      aria-label={t(`photos.status.${status}`)}
+      style={useCellStyle()}
+    >
       <View style={styles.tile}>
-        <Image source={{ uri: upload.image.previewUri }} style={StyleSheet.absoluteFill} />
+        <Image source={{ uri: image.previewUri }} style={StyleSheet.absoluteFill} />
         <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-        {isUploading ? (
-          <ActivityIndicator color={colors.onScrim} />
+        {status === 'uploading' ? (
+          <ActivityIndicator size="large" color={colors.onScrim} />
         ) : (
-          <Icon name="schedule" color="onScrim" />
+          <Icon name={status === 'failed' ? 'error-fill' : 'schedule'} size={32} color="onScrim" />
         )}
       </View>
     </View>
