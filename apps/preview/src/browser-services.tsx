@@ -17,7 +17,7 @@ import type { RailNetwork } from './map/rail-network';
 import type { PreviewOptions } from './preview-options';
 
 const DEFAULT_API_URL =
-  process.env.EXPO_PUBLIC_API_URL ??
+  process.env.EXPO_PUBLIC_API_URL ||
   `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 
 const browserFetch: Fetch = (url, init) => fetch(url, init);

@@ -1,5 +1,5 @@
 import { SHIBUYA } from '@takeout/domain/test/factories';
-import { toast } from 'burnt';
+import { alert as showAlert, toast } from 'burnt';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Alert, Linking, Platform, Share } from 'react-native';
 import { nativeAlerts } from '../../src/native/alerts';
@@ -8,7 +8,7 @@ import { nativeLinking } from '../../src/native/linking';
 import { nativeShare } from '../../src/native/share';
 import { nativeToast } from '../../src/native/toast';
 
-jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('burnt', () => ({ alert: jest.fn(), toast: jest.fn() }));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   ImpactFeedbackStyle: { Light: 'light' },
@@ -44,6 +44,15 @@ describe('toast', () => {
 
     expect(toast).toHaveBeenCalledWith(expect.objectContaining({ title: 'Saved', preset: 'done' }));
   });
+
+  it.each(['The photo could not be uploaded', '写真をアップロードできませんでした'])(
+    'shows "%s" in an alert, because an iOS toast would truncate it',
+    (message) => {
+      nativeToast.show(message, 'error');
+
+      expect(showAlert).toHaveBeenCalledWith(expect.objectContaining({ title: message }));
+    },
+  );
 
   it('announces the message only where the OS does not', () => {
     nativeToast.show('Saved');

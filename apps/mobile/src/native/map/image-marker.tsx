@@ -21,7 +21,6 @@ export function ImageMarker({ marker, onPress }: ImageMarkerProps): ReactElement
     coordinate: toLatLng(marker.position),
     accessibilityLabel: marker.accessibilityLabel,
     opacity: marker.opacity,
-    zIndex: marker.zIndex,
     onPress,
   };
   if (Platform.OS === 'android') {
@@ -29,11 +28,13 @@ export function ImageMarker({ marker, onPress }: ImageMarkerProps): ReactElement
       <Marker
         {...markerProps}
         image={marker.image}
+        zIndex={marker.zIndex}
         anchor={CENTER_ANCHOR}
         tracksViewChanges={false}
       />
     );
   }
+  // A change of `zIndex` makes every marker flicker on iOS, which raises a tapped marker by itself.
   return (
     <Marker {...markerProps}>
       <Image source={marker.image} accessible accessibilityLabel={marker.accessibilityLabel} />

@@ -44,6 +44,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     cameraMove.run(mapRef.current);
   }, [isReady, cameraMove]);
 
+  // A tap that opens a card changes the padding, and so the region, without being a gesture.
+  useEffect(() => {
+    wasTouchedRef.current = false;
+  }, [props.padding?.top, props.padding?.bottom]);
+
   return (
     <View
       style={props.style}
