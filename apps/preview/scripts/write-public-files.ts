@@ -1,6 +1,6 @@
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import type { RailNetwork } from '../src/map/rail-network';
+import type { Position, RailNetwork } from '../src/map/rail-network';
 
 interface TrainLine {
   stations: { gid: number; name: { ja: string }; location: { lat: number; lng: number } }[];
@@ -15,11 +15,15 @@ function buildRailNetwork(): RailNetwork {
   const stations = new Map(
     lines.flatMap((line) => line.stations).map((station) => [station.gid, station]),
   );
+  function getPosition(station: TrainLine['stations'][number]): Position {
+    const { lat, lng } = (stations.get(station.gid) ?? station).location;
+    return [lat, lng];
+  }
   return {
-    lines: lines.map((line) => line.stations.map(({ location }) => [location.lat, location.lng])),
-    stations: [...stations.values()].map(({ name, location }) => ({
-      name: name.ja,
-      position: [location.lat, location.lng],
+    lines: lines.map((line) => line.stations.map(getPosition)),
+    stations: [...stations.values()].map((station) => ({
+      name: station.name.ja,
+      position: getPosition(station),
     })),
   };
 }

@@ -3,29 +3,25 @@ div.map {
   position: absolute;
   inset: 0;
   z-index: 0;
-  background: light-dark(#eceee8, #22262a);
+  background: light-dark(#f0f0ea, #323c47);
   font-family: inherit;
-}
-
-.rail-line {
-  stroke: light-dark(#c3c9cf, #444d56);
-  stroke-width: 2.5;
 }
 
 .station {
   box-sizing: border-box;
   border: 2px solid light-dark(#8793a1, #76828f);
   border-radius: 50%;
-  background: light-dark(#fff, #22262a);
+  background: light-dark(#fff, #323c47);
 }
 
 .station span {
   position: absolute;
-  top: 8px;
+  top: 12px;
   left: 50%;
   translate: -50%;
-  color: light-dark(#56677a, #a2b0bf);
-  font-size: 11px;
+  color: light-dark(#56677a, #c4cfdb);
+  font-size: 12px;
+  font-weight: 700;
   white-space: nowrap;
 }
 

@@ -1,4 +1,4 @@
-type Position = [lat: number, lng: number];
+export type Position = [lat: number, lng: number];
 
 /** The contents of `public/rail-network.json`. */
 export interface RailNetwork {
