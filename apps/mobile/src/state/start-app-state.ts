@@ -12,6 +12,7 @@ import { localUserIdAtom } from './storage/persisted-atom';
 export function startAppState(appState: AppState, services: StateServices): Unsubscribe {
   const { store, queryClient, favouriteSync } = appState;
   let lastSessionWrite = Promise.resolve();
+  let previousUserId = store.get(localUserIdAtom);
 
   function saveSession(): void {
     // In order, so that a refreshed token cannot overwrite a later sign-out. After a failed write
@@ -39,6 +40,16 @@ export function startAppState(appState: AppState, services: StateServices): Unsu
     if (store.get(syncResultAtom) === 'failed') void favouriteSync.syncFavourites();
   }
 
+  /** Queries can hold the previous user's drafts. Results are public, and keep their pages. */
+  function resetUserQueries(): void {
+    if (previousUserId !== null) {
+      void queryClient.resetQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== RESULTS_QUERY_KEY,
+      });
+    }
+    previousUserId = store.get(localUserIdAtom);
+  }
+
   const subscriptions = [
     startMinuteTimer(store, services.clock),
     services.network.subscribe(setNetworkConnected),
@@ -55,14 +66,9 @@ export function startAppState(appState: AppState, services: StateServices): Unsu
     store.sub(sessionAtom, saveSession),
     store.sub(userIdAtom, () => {
       store.set(syncResultAtom, 'unknown');
-      if (store.get(userIdAtom) !== null) refreshAll();
+      refreshAll();
     }),
-    // Queries can hold the previous user's drafts. Results are public, and keep their pages.
-    store.sub(localUserIdAtom, () => {
-      void queryClient.resetQueries({
-        predicate: ({ queryKey }) => queryKey[0] !== RESULTS_QUERY_KEY,
-      });
-    }),
+    store.sub(localUserIdAtom, resetUserQueries),
   ];
   void services.network.getIsConnected().then(setNetworkConnected);
   void favouriteSync.syncFavourites();

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { NOON } from '@takeout/domain/test/factories';
-import { loadBundledGazetteer } from '@takeout/server/src/features/places/load-bundled-gazetteer';
 import { createTestServer } from '@takeout/server/test/support/test-server';
 import { onTestFinished } from 'vitest';
 import { createFakeClock } from '../../dev/fake-clock';
@@ -22,24 +21,23 @@ const SHIBUYA_STATION = {
 async function startInMemoryServer() {
   const clock = createFakeClock(NOON);
   const { apiUrl, fetch, state, getLastCode } = createInMemoryServer(clock);
+  state.places.push(SHIBUYA_STATION);
   return {
     apiUrl,
     fetch,
     clock,
     getLastCode: (_email: string) => getLastCode(),
-    loadGazetteer: async () => void state.places.push(SHIBUYA_STATION),
   };
 }
 
 async function startRealServer(): ReturnType<typeof startInMemoryServer> {
-  const { listen, close, clock, mailer, database } = await createTestServer();
+  const { listen, close, clock, mailer } = await createTestServer();
   onTestFinished(close);
   return {
     apiUrl: await listen(),
     fetch,
     clock,
     getLastCode: mailer.getLastCode,
-    loadGazetteer: async () => void (await loadBundledGazetteer(database)),
   };
 }
 

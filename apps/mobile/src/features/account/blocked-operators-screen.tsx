@@ -25,7 +25,7 @@ export function BlockedOperatorsScreen(): ReactNode {
       {blockedOperators.length === 0 ? (
         <EmptyState
           isInline
-          illustration="check"
+          illustration="shop"
           title={t('emptyTitle')}
           message={t('emptyMessage')}
         />

@@ -14,6 +14,12 @@ import { Text } from '../../ui/text';
 import { ListCard } from './list-card';
 import { useAccountDeletion } from './use-account-deletion';
 
+const DELETED_DATA = [
+  { icon: 'favorite', key: 'favourites' },
+  { icon: 'storefront', key: 'listings' },
+  { icon: 'person', key: 'profile' },
+] as const;
+
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation('account');
   const { getErrorMessage } = useErrorMessages();
@@ -52,9 +58,14 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       <Text variant="heading">{t('deletion.heading')}</Text>
       <Text color="secondaryText">{t('deletion.message', { email: user?.email ?? '' })}</Text>
       <ListCard>
-        <ListItem icon="favorite" title={t('deletion.favourites')} />
-        <ListItem icon="storefront" title={t('deletion.listings')} />
-        <ListItem icon="person" title={t('deletion.profile')} />
+        {DELETED_DATA.map(({ icon, key }) => (
+          <ListItem
+            key={key}
+            icon={icon}
+            title={t(`deletion.${key}.title`)}
+            subtitle={t(`deletion.${key}.subtitle`)}
+          />
+        ))}
       </ListCard>
     </ScrollScreen>
   );

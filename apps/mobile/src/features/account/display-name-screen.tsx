@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_DISPLAY_NAME_LENGTH, userPatchSchema } from '@takeout/domain/account/user';
 import { useMutation } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages';
@@ -11,6 +11,7 @@ import { useServices } from '../../services/services-context';
 import { useApiClient } from '../../state/app-state-context';
 import { saveUserAtom } from '../../state/session/session-atoms';
 import { useSession } from '../../state/session/use-session';
+import { useDiscardGuard } from '../../state/use-discard-guard';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
@@ -25,21 +26,27 @@ export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>
   const saveUser = useSetAtom(saveUserAtom);
   const update = useMutation({
     mutationFn: useApiClient().updateUser,
-    onSuccess: (saved) => saveUser(saved),
+    onSuccess(savedUser) {
+      saveUser(savedUser);
+      toast.show(t('displayName.saved'), 'success');
+    },
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(userPatchSchema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
 
-  const saveName = handleSubmit((patch) =>
-    update.mutate(patch, {
-      onSuccess() {
-        toast.show(t('displayName.saved'), 'success');
-        navigation.goBack();
-      },
-    }),
-  );
+  const saveName = handleSubmit((patch) => update.mutate(patch));
+
+  useDiscardGuard(formState.isDirty && !update.isSuccess, {
+    title: t('displayName.discardTitle'),
+    confirmLabel: t('displayName.discard'),
+  });
+
+  // In an effect, so that the guard is lifted first.
+  useEffect(() => {
+    if (update.isSuccess) navigation.goBack();
+  }, [update.isSuccess, navigation]);
 
   return (
     <ScrollScreen

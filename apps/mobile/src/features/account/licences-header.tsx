@@ -23,7 +23,7 @@ export function LicencesHeader(): ReactNode {
             <LinkItem
               key={url}
               title={use[locale]}
-              subtitle={`${credit} · ${licence}`}
+              subtitle={`${credit}\n${licence}`}
               onPress={() => openUrl(url)}
             />
           ))}
@@ -34,4 +34,4 @@ export function LicencesHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.xl, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ header: { gap: SPACING.xl, paddingVertical: SPACING.sm } });

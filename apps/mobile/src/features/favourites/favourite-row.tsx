@@ -32,6 +32,7 @@ export const FavouriteRow = memo(function FavouriteRow({
 
   return (
     <ReanimatedSwipeable
+      testID="favourite-row"
       enabled={user !== null}
       overshootRight={false}
       childrenContainerStyle={styles.row}

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from '@takeout/domain/account/sign-in';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { Text } from '../../ui/text';
@@ -11,20 +11,28 @@ import { extractCodeDigits } from './extract-code-digits';
 interface CodeInputProps {
   digits: string;
   isInvalid: boolean;
+  /** Discards typing without closing the keyboard, as `editable={false}` would. */
+  isLocked: boolean;
   onChange: (digits: string) => void;
 }
 
 /** One transparent input lies over the boxes, so paste and one-time-code autofill work as usual. */
-export function CodeInput({ digits, isInvalid, onChange }: CodeInputProps): ReactNode {
+export function CodeInput({ digits, isInvalid, isLocked, onChange }: CodeInputProps): ReactNode {
   const { t } = useTranslation('sign-in');
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
+  const [clearCount, setClearCount] = useState(0);
+
+  // The native input ignores a `clear` inside `onChangeText`, which carries a stale event count.
+  useEffect(() => {
+    if (clearCount > 0) inputRef.current?.clear();
+  }, [clearCount]);
 
   function handleChangeText(text: string): void {
     const typedDigits = extractCodeDigits(text);
     // A whole code is submitted at once, and the next keystroke starts a new attempt.
-    if (typedDigits.length === CODE_LENGTH) inputRef.current?.clear();
-    onChange(typedDigits);
+    if (isLocked || typedDigits.length === CODE_LENGTH) setClearCount((count) => count + 1);
+    if (!isLocked) onChange(typedDigits);
   }
 
   return (

@@ -68,6 +68,7 @@ export function CodeStep(props: CodeStepProps): ReactNode {
         <CodeInput
           digits={entry.digits}
           isInvalid={failure !== null && failure !== 'unavailable'}
+          isLocked={entry.isVerifying}
           onChange={enterDigits}
         />
         <FieldError message={failureMessage} />

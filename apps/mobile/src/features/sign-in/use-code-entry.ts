@@ -31,7 +31,6 @@ export function useCodeEntry(email: string, onVerified: (session: Session) => vo
     error,
     isVerifying: isPending,
     enterDigits(newDigits) {
-      if (isPending) return;
       setDigits(newDigits);
       if (newDigits.length < CODE_LENGTH) reset();
       else mutate(newDigits, { onSuccess: onVerified, onError: handleError });
