@@ -18,7 +18,7 @@ describe('import-towns', () => {
   it('prints how many rows it imported', async () => {
     const { output } = await setUpTowns();
 
-    expect(output).toBe('Imported 14 rows and skipped 0.');
+    expect(output).toBe('Imported 16 rows and skipped 0.');
   });
 
   it('positions a town that is listed only by chome at their mean', async () => {

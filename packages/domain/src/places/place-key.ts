@@ -10,7 +10,7 @@ const NUMBER_SEPARATOR = /(?<=\d)(?:[\s\p{Pd}−ー,、のノ]|番地?|号)+(?=\
 const LAST_NUMBER_COUNTER = /(?<=\d)(?:番地|番(?![町丁])|号(?!室))/g;
 const CHOME_COUNTER = /(?<=\d)[\s-]*(?:丁目|ちょうめ|ch?ou?me)/g;
 /** A number that is part of a name: 2丁目, 北5条, 3番町, 南11線, 31地割. */
-const NAME_NUMBER = /(?<!\d)[1-9]\d?(?=丁|条|線|番町|番丁|地割|の町)/g;
+const NAME_NUMBER = /(?<!\d)[1-9]\d?(?=丁|条|線|番町|番丁|地割|の町|区)/g;
 /** The optional linking kana of 市ヶ谷, 霞が関, 三ノ宮 and 四ツ谷. */
 const LINKING_KANA = /(?<=\p{sc=Han})[ゖけがゕの之つっ](?=\p{sc=Han}|$)/gu;
 const AZA_PREFIX = /[大小]?字/g;

@@ -44,6 +44,7 @@ export async function createPlaceTables(database: Kysely<unknown>): Promise<void
       lng real NOT NULL
     );
     CREATE INDEX ON imported_place_keys (key) INCLUDE (place_id, lat, lng);
+    CREATE INDEX ON imported_place_keys (left(key, 1), lat) INCLUDE (key, place_id, lng);
 
     CREATE INDEX ON listings (name_key) INCLUDE (id, lat, lng)
       WHERE status = 'published' AND NOT is_suspended AND type = 'shop';

@@ -1,35 +1,15 @@
-import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import type { PlaceQuery, PlaceSuggestion } from '@takeout/domain/places/place';
 import { toNameKey, toPlaceKey } from '@takeout/domain/places/place-key';
 import type { Queryable } from '../../database/database';
 import { getGazetteer } from './gazetteer/gazetteer';
+import { findImportedPlaces } from './imported-places';
 import { findPublishedShops } from './published-shops';
 import { getNearnessPoints, getOrigin, selectBest } from './ranking';
-import { createDistanceOrder, createPrefixCondition } from './sql-fragments';
 
 /** Permit registers list a business once per permit, so some rows will be merged. */
 const ROWS_PER_SUGGESTION = 3;
 /** Three decimals are about 100 m. */
 const SAME_POSITION_DECIMAL_COUNT = 3;
-
-function findImportedPlaces(
-  database: Queryable,
-  key: string,
-  origin: Coordinates | null,
-  limit: number,
-): Promise<PlaceSuggestion[]> {
-  const bestKeys = database
-    .selectFrom('importedPlaceKeys')
-    .select('placeId')
-    .where(createPrefixCondition('key', key))
-    .orderBy(origin ? createDistanceOrder(origin) : 'key')
-    .limit(limit * ROWS_PER_SUGGESTION);
-  return database
-    .selectFrom(bestKeys.as('bestKeys'))
-    .innerJoin('importedPlaces', 'importedPlaces.id', 'bestKeys.placeId')
-    .select(['name', 'address', 'lat', 'lng'])
-    .execute();
-}
 
 function findStations(text: string): PlaceSuggestion[] {
   const key = toPlaceKey(text);
@@ -59,7 +39,7 @@ export async function suggestPlaces(
       origin,
       limit: query.limit,
     })),
-    ...(await findImportedPlaces(database, key, origin, query.limit)),
+    ...(await findImportedPlaces(database, key, origin, query.limit * ROWS_PER_SUGGESTION)),
     ...findStations(query.q),
   ];
   const scoredSuggestions = suggestions.map((item) => ({

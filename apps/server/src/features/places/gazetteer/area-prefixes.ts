@@ -7,8 +7,9 @@ const MAX_AREA_NAME_LENGTH = 30;
 const COUNTRY_AND_POSTAL_CODE =
   /^日本[、,\s]|[,\s]Japan$|〒|(?<![\d-])\d{3}[\p{Pd}−ー]?\d{4}(?![\d-])/giu;
 const LEADING_SEPARATORS = /^[\s,、-]+/;
-/** Tests the two characters around a position. A name cannot end inside a Latin word. */
-const INVALID_NAME_END = /^([\s,、-]|\p{sc=Latin}{2})/u;
+/** Characters that a key ignores, but that belong to what follows: 茨城県|つくば市, 森町|字駒ケ岳. */
+const IGNORED_ENDING = /(?:[\s\p{P}字]|\p{sc=Han}[ヶケがガのノ之つツ])$/u;
+const LATIN_PAIR = /^\p{sc=Latin}{2}/u;
 
 /** A text divided into the area that it starts with and the rest. */
 export interface AreaSplit {
@@ -32,8 +33,9 @@ function splitOnce(parent: AreaSplit): AreaSplit[] {
   const splits: AreaSplit[] = [];
   const maxLength = Math.min(text.length, MAX_AREA_NAME_LENGTH);
   for (let length = maxLength; length >= MIN_AREA_NAME_LENGTH; length--) {
-    if (INVALID_NAME_END.test(text.slice(length - 1, length + 1))) continue;
     const areaText = text.slice(0, length);
+    const isInsideLatinWord = LATIN_PAIR.test(text.slice(length - 1));
+    if (isInsideLatinWord || IGNORED_ENDING.test(areaText)) continue;
     const areas = getGazetteer()
       .findAreas(toPlaceKey(areaText))
       .filter((area) => isInsideAreas(area, parent.areas));

@@ -20,6 +20,14 @@ const townRecordSchema = z.object({
 
 export type TownRecord = z.infer<typeof townRecordSchema>;
 
+/** Where a municipality has no towns, the file has this name and the koaza takes the town's role. */
+const NO_TOWN_NAME = '（大字なし）';
+
+function promoteKoaza(record: TownRecord): TownRecord {
+  if (record.name !== NO_TOWN_NAME) return record;
+  return { ...record, name: record.koaza, kana: '', romaji: '', koaza: '' };
+}
+
 /** Geolonia's latest.csv. A chome is part of `name`, and ends `kana` and `romaji` as a number. */
 export const TOWN_FORMAT: RecordFormat<TownRecord> = {
   columns: {
@@ -31,7 +39,9 @@ export const TOWN_FORMAT: RecordFormat<TownRecord> = {
     koaza: { headers: ['小字・通称名'], isOptional: true },
     ...COORDINATE_COLUMNS,
   },
-  schema: townRecordSchema,
+  schema: townRecordSchema
+    .transform(promoteKoaza)
+    .refine(({ name }) => name !== '', { path: ['koaza'], error: 'required' }),
   getIdentity: ({ prefecture, municipality, name, koaza }) =>
     [prefecture, municipality, name, koaza].join(),
 };

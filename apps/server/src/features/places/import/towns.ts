@@ -36,7 +36,7 @@ function toTown({ name, kana, romaji, koaza, lat, lng }: TownRecord, city: City)
     name: name + koaza,
     // The readings are those of the town, without its koaza.
     romanizedName: koaza ? null : formatRomaji(romaji),
-    spellings: koaza ? [name + koaza] : [name, kana, romaji],
+    spellings: koaza ? [name + koaza, koaza] : [name, kana, romaji],
     lat,
     lng,
     isSubdivision: koaza !== '' || CHOME_SUFFIX.test(name),
