@@ -1,0 +1,46 @@
+import type { Locale } from '@takeout/domain/account/user';
+
+const ENGLISH_STRINGS = {
+  openInApp: 'Open in app',
+  directions: 'Directions',
+  call: 'Call',
+  ecoBox: 'Bring your eco box',
+  ecoBoxHint: 'Bring your own container and show the pass in the app.',
+  menu: 'Takeout menu',
+  taxIncluded: 'Tax included',
+  hours: 'Opening hours',
+  schedule: 'Upcoming stops',
+  noStops: 'No stops are scheduled.',
+  cancelled: 'Cancelled',
+  today: 'Today',
+  location: 'Location',
+  formatStatusTime: (time: string) => `As of ${time} Japan time`,
+  formatClosure: (dates: string) => `Closed ${dates}`,
+  formatDirectionsTo: (placeName: string) => `Directions to ${placeName}`,
+  formatShowMore: (itemCount: number) => `Show ${itemCount} more`,
+  formatPhotoLabel: (position: number, photoCount: number) => `Photo ${position} of ${photoCount}`,
+};
+
+export const LISTING_STRINGS: Record<Locale, typeof ENGLISH_STRINGS> = {
+  en: ENGLISH_STRINGS,
+  ja: {
+    openInApp: 'アプリで開く',
+    directions: '経路',
+    call: '電話',
+    ecoBox: 'エコボックス持参で',
+    ecoBoxHint: '容器を持参して、アプリのパスをお店で見せてください。',
+    menu: 'テイクアウトメニュー',
+    taxIncluded: '税込',
+    hours: '営業時間',
+    schedule: '出店スケジュール',
+    noStops: '出店予定はありません。',
+    cancelled: '中止',
+    today: '今日',
+    location: '場所',
+    formatStatusTime: (time) => `${time}時点の情報です`,
+    formatClosure: (dates) => `${dates}は臨時休業`,
+    formatDirectionsTo: (placeName) => `${placeName}への経路`,
+    formatShowMore: (itemCount) => `さらに${itemCount}件を表示`,
+    formatPhotoLabel: (position, photoCount) => `写真 ${photoCount}枚中${position}枚目`,
+  },
+};
