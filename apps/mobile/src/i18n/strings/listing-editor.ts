@@ -12,7 +12,7 @@ export const listingEditorStrings = defineStrings({
       preview: 'Preview',
       saveDraft: 'Save draft',
       publish: 'Publish',
-      published: 'Published. Diners can find you now.',
+      published: 'Your listing is live',
       unsavedChanges: 'Unsaved changes',
       visibility: {
         published: 'Diners can see this listing',
