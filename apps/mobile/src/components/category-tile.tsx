@@ -10,6 +10,7 @@ import { getCategoryTheme } from '../ui/theme/category-theme';
 import { createStyles } from '../ui/theme/create-styles';
 import { useTheme } from '../ui/theme/theme-provider';
 import { RADII, SPACING } from '../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../ui/theme/typography';
 
 interface CategoryTileProps {
   category: Category;
@@ -31,7 +32,7 @@ export function CategoryTile({ category, isSelected, onPress }: CategoryTileProp
           </View>
         )}
       </View>
-      <Text variant="caption" isBold={isSelected}>
+      <Text variant="caption" isBold={isSelected} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Pressable>

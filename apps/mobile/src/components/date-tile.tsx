@@ -12,8 +12,7 @@ import { useLocale } from '../i18n/use-locale';
 import { Text } from '../ui/text';
 import { createStyles } from '../ui/theme/create-styles';
 import { SPACING } from '../ui/theme/tokens';
-
-const MAX_TILE_FONT_SCALE = 1.4;
+import { MAX_COMPACT_FONT_SCALE } from '../ui/theme/typography';
 
 interface DateTileProps {
   date: string;
@@ -28,7 +27,7 @@ export function DateTile({ date, today }: DateTileProps): ReactNode {
   const isToday = date === today;
   const textProps = {
     color: isToday ? 'onAccent' : 'text',
-    maxFontSizeMultiplier: MAX_TILE_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
   } as const;
   return (
     <View

@@ -26,9 +26,10 @@ export function EmptyState({
   isInline = false,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const pictureSize = useIsNarrow() ? 64 : 88;
+  const isNarrow = useIsNarrow();
+  const pictureSize = isNarrow ? 48 : 88;
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, isNarrow && styles.narrowContent]}>
       <View style={[styles.picture, { padding: pictureSize / 3 }]}>
         <Illustration name={illustration} size={pictureSize} />
       </View>
@@ -68,7 +69,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  narrowContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   picture: { borderRadius: RADII.pill, backgroundColor: colors.accentTint },
   text: { alignSelf: 'stretch', gap: SPACING.sm },
-  actions: { width: '100%', maxWidth: 320, gap: SPACING.xs },
+  actions: { width: '100%', maxWidth: 360, gap: SPACING.xs },
 }));

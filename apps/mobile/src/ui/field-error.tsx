@@ -1,13 +1,18 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { SPACING } from './theme/tokens';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (message === undefined) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <View style={styles.icon}>
         <Icon name="error-fill" size={16} color="error" />
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { SPACING, TOUCH_TARGET } from './theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from './theme/typography';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -36,7 +37,14 @@ export function ScreenHeader({
         )}
       </View>
       {title !== undefined && (
-        <Text variant="name" role="heading" align="center" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="name"
+          role="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

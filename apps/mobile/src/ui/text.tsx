@@ -6,6 +6,13 @@ import { FONT_FAMILY, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from './
 
 const HEADER_VARIANTS: TextVariant[] = ['title', 'heading', 'section'];
 
+/** Large headings scale less than body text, as they do in both systems, and remain the larger. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: 1.5,
+  heading: 1.7,
+  section: 1.85,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -25,7 +32,7 @@ export function Text({
   return (
     <NativeText
       role={HEADER_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.base,
         TEXT_VARIANTS[variant],

@@ -156,7 +156,7 @@ describe('actions', () => {
 
     await pressButton('Call');
 
-    expect(app.services.toast.messages).toEqual(['No app on this device can open that']);
+    expect(app.services.toast.messages).toEqual(['No app can open this']);
   });
 
   it('shares the name and the public page', async () => {

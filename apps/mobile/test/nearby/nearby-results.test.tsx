@@ -18,6 +18,10 @@ async function searchFor(text: string) {
   fireEvent.changeText(await screen.findByPlaceholderText('Search for a dish or shop'), text);
 }
 
+function pullToRefresh() {
+  return actAsync(screen.getByTestId('nearby-list').props.refreshControl.props.onRefresh);
+}
+
 describe('a row', () => {
   it('shows the status, first dish, distance, walking time and badges of a shop', async () => {
     await renderApp({ listings: [buildShopAt(400, { ecoBox: true, ecoPerk: 'Free soup' })] });
@@ -149,9 +153,19 @@ it('loads new listings on a pull to refresh', async () => {
   await waitForRowNames(['Shop 200']);
   app.server.addListings(buildShopAt(100));
 
-  await actAsync(() => screen.getByTestId('nearby-list').props.refreshControl.props.onRefresh());
+  await pullToRefresh();
 
   await waitForRowNames(['Shop 100', 'Shop 200']);
+});
+
+it('measures from a fresh position on a pull to refresh', async () => {
+  const app = await renderApp({ listings: [buildShopAt(200)] });
+  await screen.findByText('200 m');
+  app.services.location.setPosition(getPointNorthOf(SHIBUYA, 150));
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('50 m')).toBeOnTheScreen();
 });
 
 it('reorders the rows when the user has walked past the first shop', async () => {

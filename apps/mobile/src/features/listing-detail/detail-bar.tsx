@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { useListingLinks } from './use-listing-links';
 
 export const DETAIL_BAR_HEIGHT = 56;
@@ -48,7 +49,7 @@ export function DetailBar({ listing, isOpaque, hasTitle }: DetailBarProps): Reac
       />
       <View style={styles.title}>
         {hasTitle && (
-          <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {listing.name}
           </Text>
         )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { RADII, SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 
 interface PhotoCounterProps {
   pageIndex: number;
@@ -13,7 +14,11 @@ export function PhotoCounter({ pageIndex, photoCount }: PhotoCounterProps): Reac
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <Text variant="meta" color="onScrim">{`${pageIndex + 1} / ${photoCount}`}</Text>
+      <Text
+        variant="meta"
+        color="onScrim"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >{`${pageIndex + 1} / ${photoCount}`}</Text>
     </View>
   );
 }

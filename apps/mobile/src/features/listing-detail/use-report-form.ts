@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { reportInputSchema, type ReportInput } from '@takeout/domain/moderation/report';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useServices } from '../../services/services-context';
 import { useApiClient } from '../../state/app-state-context';
+import { useDiscardGuard } from '../../state/use-discard-guard';
 
 interface ReportForm {
   control: Control<ReportInput, unknown, z.output<typeof reportInputSchema>>;
@@ -18,10 +19,10 @@ interface ReportForm {
 
 /** Closes the screen once the report is sent, and asks before a typed comment is discarded. */
 export function useReportForm(listingId: string): ReportForm {
-  const { t } = useTranslation(['listing-detail', 'common']);
+  const { t } = useTranslation('listing-detail');
   const navigation = useNavigation();
   const apiClient = useApiClient();
-  const { alerts, createId, toast } = useServices();
+  const { createId, toast } = useServices();
   // One id for every attempt, so that sending again after a lost response files one report.
   const [reportId] = useState(() => createId());
   const { control, formState, handleSubmit } = useForm({
@@ -33,14 +34,9 @@ export function useReportForm(listingId: string): ReportForm {
     onSuccess: () => toast.show(t('report.sent'), 'success'),
   });
 
-  usePreventRemove(formState.dirtyFields.comment === true && !isSuccess, async ({ data }) => {
-    const isConfirmed = await alerts.confirm({
-      title: t('report.discardTitle'),
-      confirmLabel: t('report.discard'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useDiscardGuard(formState.dirtyFields.comment === true && !isSuccess, {
+    title: t('report.discardTitle'),
+    confirmLabel: t('report.discard'),
   });
 
   useEffect(() => {

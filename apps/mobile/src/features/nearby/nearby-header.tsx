@@ -9,10 +9,8 @@ import { Icon } from '../../ui/icon';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { useIsNarrow } from '../../ui/use-is-narrow';
-
-/** The header does not scroll, so at full scale it would leave little room for the list. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 /** Names the reference point, and opens place search. */
 export function NearbyHeader({ trailing }: { trailing?: ReactNode }): ReactNode {
@@ -37,7 +35,7 @@ export function NearbyHeader({ trailing }: { trailing?: ReactNode }): ReactNode 
           color="secondaryText"
           isBold
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {t('heading')}
         </Text>
@@ -45,7 +43,7 @@ export function NearbyHeader({ trailing }: { trailing?: ReactNode }): ReactNode 
           <Text
             variant={isNarrow ? 'heading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           >
             {name}

@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { NearbyListing } from '@takeout/domain/nearby/nearby-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CategoryTiles } from '../../components/filters/category-tiles';
 import { FilterChips } from '../../components/filters/filter-chips';
 import { ListingRow } from '../../components/listing-row/listing-row';
@@ -11,8 +11,9 @@ import { ESTIMATED_ROW_HEIGHT } from '../../components/listing-row/row-layout';
 import { OfflineBanner } from '../../components/offline-banner';
 import { filtersAtom } from '../../state/filters';
 import { useNearbyListings } from '../../state/listings/use-nearby-listings';
+import { useLocationActions } from '../../state/location/use-location-actions';
 import { useReferencePoint, useReferencePosition } from '../../state/location/use-reference-point';
-import { createStyles } from '../../ui/theme/create-styles';
+import { useTheme } from '../../ui/theme/theme-provider';
 import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
 import { NearbyFooter } from './nearby-footer';
 
@@ -28,14 +29,28 @@ const FILTER_CHIPS_HEIGHT = 60;
 
 type ListItem = NearbyListing | typeof FILTER_CHIPS_ITEM;
 
+/** A component of its own, because the list does not call `renderItem` again for a new theme. */
+function StickyFilterChips(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.chips, { backgroundColor: colors.background }]}>
+      <FilterChips />
+    </View>
+  );
+}
+
 export function NearbyList({ searchText }: { searchText: string }): ReactNode {
-  const styles = useStyles();
   const listRef = useRef<LegendListRef>(null);
   const filters = useAtomValue(filtersAtom);
   const referencePoint = useReferencePoint();
   const origin = useReferencePosition();
   const results = useNearbyListings(origin, searchText);
-  const refreshControl = usePullToRefresh(results.refresh);
+  const { requestLocation } = useLocationActions();
+  const refreshControl = usePullToRefresh(() => {
+    // The position otherwise changes only after 200 m, which is minutes of walking.
+    if (referencePoint.kind === 'device') void requestLocation();
+    return results.refresh();
+  });
   const items = useMemo<ListItem[]>(
     () => [FILTER_CHIPS_ITEM, ...results.listings],
     [results.listings],
@@ -47,15 +62,6 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters, searchText, chosenPlace]);
 
-  function renderItem({ item }: { item: ListItem }): ReactNode {
-    if (item !== FILTER_CHIPS_ITEM) return <ListingRow listing={item} origin={origin} />;
-    return (
-      <View style={styles.chips}>
-        <FilterChips />
-      </View>
-    );
-  }
-
   return (
     <>
       {results.listings.length > 0 && (
@@ -66,7 +72,13 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
         testID="nearby-list"
         data={items}
         extraData={origin}
-        renderItem={renderItem}
+        renderItem={({ item }) =>
+          item === FILTER_CHIPS_ITEM ? (
+            <StickyFilterChips />
+          ) : (
+            <ListingRow listing={item} origin={origin} />
+          )
+        }
         keyExtractor={(item) => (item === FILTER_CHIPS_ITEM ? item : item.id)}
         getItemType={(item) => (item === FILTER_CHIPS_ITEM ? item : 'listing')}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
@@ -86,11 +98,7 @@ export function NearbyList({ searchText }: { searchText: string }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1 },
-  chips: {
-    height: FILTER_CHIPS_HEIGHT,
-    justifyContent: 'center',
-    backgroundColor: colors.background,
-  },
-}));
+  chips: { height: FILTER_CHIPS_HEIGHT, justifyContent: 'center' },
+});

@@ -9,6 +9,7 @@ import { ListItem } from '../../ui/list-item';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { OnboardingHero } from './onboarding-hero';
 
 const TOPICS = [
@@ -21,6 +22,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const { requestPermission } = useLocationActions();
   const { completeOnboarding } = useOnboarding();
+  const isNarrow = useIsNarrow();
   const [isPrompting, setIsPrompting] = useState(false);
 
   /** Either answer leads to Nearby, which offers place search after a denial. */
@@ -34,7 +36,7 @@ export function OnboardingScreen(): ReactNode {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <OnboardingHero />
         <View style={styles.text}>
-          <Text variant="title" style={styles.title}>
+          <Text variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
             {t('title')}
           </Text>
           {TOPICS.map(({ key, icon, color }) => (

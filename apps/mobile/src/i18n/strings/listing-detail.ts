@@ -6,7 +6,7 @@ export const listingDetailStrings = defineStrings({
     directions: 'Directions',
     directionsTo: 'Directions to {{placeName}}',
     call: 'Call',
-    openFailed: 'No app on this device can open that',
+    openFailed: 'No app can open this',
     preview: 'This is a preview. Diners can’t see this listing.',
     showMore: 'Show {{itemCount, number}} more',
     photos: {

@@ -17,3 +17,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Layouts hold up to this system font scale. iOS offers more than 3. */
 export const MAX_FONT_SCALE = 2;
+
+/** For bars and tiles, which would otherwise leave little room for the content. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
