@@ -75,7 +75,7 @@ export const truckScheduleStrings = defineStrings({
     overlap: '{{date}} {{times}}の「{{placeName}}」と時間が重なっています。',
     saveDays: '{{dayCount, number}}日分を保存',
     saveAndAddNext: '保存して次へ',
-    added_one: '{{date}}の出店を追加しました',
+    added_one: '{{date}}に追加',
     added_other: '出店を{{count}}件追加しました',
     cancelStop: '出店を中止',
     restoreStop: '中止を取り消す',
