@@ -82,6 +82,14 @@ describe('opening hours', () => {
     expect(app.getSavedListing()?.hours).toEqual({ [TUESDAY]: LUNCH });
   });
 
+  it('warns about hours that have no day', async () => {
+    await openHours();
+
+    await pressButton('Different hours on other days');
+
+    expect(screen.getByText(/Without a day they aren’t saved/)).toBeOnTheScreen();
+  });
+
   it('saves "Closed on public holidays"', async () => {
     const app = await openHours();
     await toggleSwitch('Closed on public holidays', true);
@@ -112,7 +120,7 @@ describe('temporary closures', () => {
     const app = await renderEditor(buildShop(), ['Temporary closures']);
     await pickValue(/^First day/, '2027-01-20');
 
-    await pressButton('Add closure: Wed 20 Jan');
+    await pressButton('Add closure');
 
     await app.expectSaved({ closures: ['2027-01-20'] });
   });
@@ -121,7 +129,7 @@ describe('temporary closures', () => {
     const app = await renderEditor(buildShop(), ['Temporary closures']);
     await pickValue(/^Last day/, '2027-01-15');
 
-    await pressButton('Add closure: 13–15 Jan');
+    await pressButton('Add closure');
 
     await app.expectSaved({ closures: ['2027-01-13', '2027-01-14', '2027-01-15'] });
   });

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_COUNT } from '@takeout/domain/listing/photo';
 import { buildShop, buildTruck } from '@takeout/domain/test/factories';
 import { readPictureSet, SEED_PICTURE_DIRECTORY } from '@takeout/server/dev/seed/seed-pictures';
 import { buildEmptyDraft, editListing, pressButtons } from '../editor-steps';
@@ -15,6 +16,9 @@ async function addPhotos(app: SceneContext): Promise<void> {
   await fileChooser.setFiles(
     pictures.slice(0, 3).map((buffer) => ({ name: 'photo', mimeType: 'image/webp', buffer })),
   );
+  await app.page
+    .getByText(app.t('photos.count', { ns, photoCount: 3, limit: MAX_PHOTO_COUNT }))
+    .waitFor();
 }
 
 function pressPublish(app: SceneContext): Promise<void> {
@@ -59,6 +63,18 @@ export const scenes: Scene[] = [
     async run(app) {
       await app.waitUntilIdle();
       await app.setOffline(true);
+    },
+  },
+  {
+    name: 'restored',
+    signIn: true,
+    route: { name: 'ListingEditor' },
+    async run({ page, t, launch, waitUntilIdle }) {
+      await page
+        .getByLabel(t('basics.name', { ns: 'listing-sections' }), { exact: true })
+        .fill('Naan Stand');
+      await waitUntilIdle();
+      await launch({ route: { name: 'ListingEditor' } });
     },
   },
   {

@@ -20,7 +20,9 @@ export function useErrorScroll(): ErrorScroll {
     },
     scrollToFirstError(fieldNames) {
       const offsets = fieldNames.flatMap((name) => offsetsByField.current.get(name) ?? []);
-      if (offsets.length > 0) scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
+      if (offsets.length === 0) return;
+      // Focusing the invalid input would interrupt an animation.
+      scrollRef.current?.scrollTo({ y: Math.min(...offsets), animated: false });
     },
   };
 }

@@ -108,7 +108,7 @@ export const listingEditorStrings = defineStrings({
         location: '地図にピンを置いてください',
         schedule: '出店予定を追加してください',
         menu: '1品以上追加してください',
-        hours: '任意。登録すると「営業中」と表示されます',
+        hours: '任意ですが、登録がおすすめです',
         closures: '予定はありません',
       },
     },

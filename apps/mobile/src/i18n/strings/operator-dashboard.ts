@@ -36,8 +36,8 @@ export const operatorDashboardStrings = defineStrings({
     limitReached:
       '登録できるのは{{limit, number}}件までです。追加するには、どれかを削除してください。',
     empty: {
-      title: 'お店やキッチンカーを載せましょう',
-      message: '掲載は無料、約3分で完了します。必要なのは店名と場所、メニュー1品だけです。',
+      title: 'お店を掲載しましょう',
+      message: '店舗もキッチンカーも無料。店名と場所、メニュー1品があれば、約3分で公開できます。',
     },
     menuItemCount_one: 'メニュー{{count}}品',
     menuItemCount_other: 'メニュー{{count}}品',
@@ -45,8 +45,8 @@ export const operatorDashboardStrings = defineStrings({
     today: '今日 · {{date}}',
     apply: { soldOut: '完売', closure: '本日休業', cancellation: '出店を中止' },
     applied: {
-      soldOut: '{{time}}まで「完売」と表示します',
-      closure: '今日だけ休業と表示します',
+      soldOut: '{{time}}まで完売と表示中',
+      closure: '今日だけ休業と表示中',
       cancellation: '{{placeName}}（{{start}}〜）を中止しました',
     },
     notConfirmed: '変更を確認できませんでした。上の表示を確かめて、もう一度お試しください。',
@@ -54,7 +54,7 @@ export const operatorDashboardStrings = defineStrings({
     schedule: {
       edit: 'スケジュールを編集',
       addStops: '出店を追加',
-      endsSoon: '出店予定は{{date}}までです',
+      endsSoon: '出店予定は{{date}}まで',
       empty: '出店予定がないため、検索に表示されません',
     },
   },

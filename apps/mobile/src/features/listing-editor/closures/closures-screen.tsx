@@ -1,5 +1,4 @@
 import { MAX_CLOSURE_DAYS_AHEAD } from '@takeout/domain/hours/closures';
-import { formatDateRange } from '@takeout/domain/labels/date-labels';
 import { addDays, getJapanDate } from '@takeout/domain/time/japan-time';
 import { dateSchema } from '@takeout/domain/time/time-schemas';
 import type { ReactNode } from 'react';
@@ -10,7 +9,6 @@ import { DateTimeField } from '../../../components/operator/date-time-field';
 import { EditorScreen } from '../../../components/operator/editor-screen';
 import { SaveButton } from '../../../components/operator/save-button';
 import { useErrorMessages } from '../../../i18n/use-error-messages';
-import { useLocale } from '../../../i18n/use-locale';
 import { useNow } from '../../../state/now';
 import { setServerErrors } from '../../../state/operator/set-server-errors';
 import { useDraftForm } from '../../../state/operator/use-draft-form';
@@ -26,7 +24,6 @@ const closureFormSchema = z.object({ date: dateSchema, endDate: dateSchema });
 
 export function ClosuresScreen(): ReactNode {
   const { t } = useTranslation('listing-sections');
-  const locale = useLocale();
   const { getFieldMessage } = useErrorMessages();
   const listing = useEditedListing();
   const today = getJapanDate(useNow());
@@ -54,13 +51,7 @@ export function ClosuresScreen(): ReactNode {
       title={t('closures.title')}
       isRestored={isRestored}
       error={error}
-      footer={
-        <SaveButton
-          label={t('closures.add', { dates: formatDateRange(date, endDate, locale) })}
-          isBusy={isSaving}
-          onPress={submit}
-        />
-      }
+      footer={<SaveButton label={t('closures.add')} isBusy={isSaving} onPress={submit} />}
     >
       <Text color="secondaryText">{t('closures.introduction')}</Text>
       <ButtonRow>

@@ -47,6 +47,11 @@ export function DayPicker({ days, onToggleDay }: DayPickerProps): ReactNode {
           );
         })}
       </View>
+      {days.length === 0 && (
+        <Text variant="meta" color="warning">
+          {t('hours.noDays')}
+        </Text>
+      )}
     </View>
   );
 }

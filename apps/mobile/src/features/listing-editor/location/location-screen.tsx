@@ -1,8 +1,9 @@
 import { MAX_ADDRESS_LENGTH } from '@takeout/domain/listing/listing-input';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { EditorScreen } from '../../../components/operator/editor-screen';
 import { SaveButton } from '../../../components/operator/save-button';
 import { useServices } from '../../../services/services-context';
@@ -25,7 +26,10 @@ export function LocationScreen(): ReactNode {
     { address: listing.address ?? '', lat: listing.lat, lng: listing.lng, isPinGeocoded: false },
   );
   const [address, lat] = useWatch({ control: form.control, name: ['address', 'lat'] });
-  const { searchAddress, isSearching, searchedAddress, failure } = useAddressSearch(form);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { searchAddress, isSearching, searchedAddress, failure } = useAddressSearch(form, () =>
+    scrollRef.current?.scrollToEnd(),
+  );
   const hasAddress = Boolean(address?.trim());
   const isSearchNext = hasAddress && lat === null && (address !== searchedAddress || isSearching);
 
@@ -56,6 +60,7 @@ export function LocationScreen(): ReactNode {
       title={t('location.title')}
       isRestored={isRestored}
       error={error}
+      scrollRef={scrollRef}
       footer={
         isSearchNext ? (
           <SaveButton {...searchAction} />

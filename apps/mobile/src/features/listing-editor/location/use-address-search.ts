@@ -13,7 +13,7 @@ interface AddressSearch {
 }
 
 /** Moves the pin to the typed address. A pin that the operator placed moves only with consent. */
-export function useAddressSearch(form: LocationForm): AddressSearch {
+export function useAddressSearch(form: LocationForm, onPinMoved: () => void): AddressSearch {
   const { t } = useTranslation('listing-sections');
   const { geocoder, alerts } = useServices();
   const origin = useReferencePosition();
@@ -44,6 +44,7 @@ export function useAddressSearch(form: LocationForm): AddressSearch {
           form.setValue('lng', place.lng);
           form.setValue('isPinGeocoded', true);
           form.clearErrors('lat');
+          onPinMoved();
         },
       });
     },

@@ -11,6 +11,7 @@ import { EditorScreen } from '../../../components/operator/editor-screen';
 import { SaveButton } from '../../../components/operator/save-button';
 import { Banner } from '../../../ui/banner';
 import { ButtonRow } from '../../../ui/button-row';
+import { useIsNarrow } from '../../../ui/use-is-narrow';
 import { useEditedListing } from '../edited-listing';
 import type { EditorParamList } from '../editor-navigation';
 import { EditorTextField } from '../editor-text-field';
@@ -26,20 +27,25 @@ export function MenuItemScreen({
   const { form, isRestored, hasChanges, isSaving, error, addedName, ...actions } =
     useMenuItemForm(item);
   const isPriceOutOfRange = form.formState.errors.priceYen?.message === 'out_of_range';
+  // Two stacked buttons and the keyboard would leave no room for the fields.
+  const isCloseInHeader = useIsNarrow() && !item;
+  const closeAction = {
+    label: t(addedName !== null && !hasChanges ? 'common:done' : 'common:save'),
+    isBusy: isSaving,
+    onPress: actions.saveAndClose,
+  };
 
   return (
     <EditorScreen
       title={t(item ? 'menu.editItem' : 'menu.addItem')}
       isRestored={isRestored}
       error={error}
+      headerAction={isCloseInHeader && <SaveButton variant="text" {...closeAction} />}
       footer={
         <ButtonRow>
-          <SaveButton
-            variant={item ? 'primary' : 'secondary'}
-            label={t(addedName !== null && !hasChanges ? 'common:done' : 'common:save')}
-            isBusy={isSaving}
-            onPress={actions.saveAndClose}
-          />
+          {!isCloseInHeader && (
+            <SaveButton variant={item ? 'primary' : 'secondary'} {...closeAction} />
+          )}
           {!item && (
             <SaveButton
               label={t('menu.saveAndAddNext')}

@@ -1,4 +1,4 @@
-import { formatPrice, MAX_MENU_ITEM_COUNT } from '@takeout/domain/listing/menu-item';
+import { MAX_MENU_ITEM_COUNT } from '@takeout/domain/listing/menu-item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../components/operator/editor-screen';
@@ -6,10 +6,10 @@ import { SaveButton } from '../../../components/operator/save-button';
 import { Banner } from '../../../ui/banner';
 import { ButtonRow } from '../../../ui/button-row';
 import { EmptyState } from '../../../ui/empty-state';
-import { ListItem } from '../../../ui/list-item';
 import { useEditedListing } from '../edited-listing';
 import { useEditorNavigation } from '../editor-navigation';
 import { RowCard } from '../row-card';
+import { MenuItemRow } from './menu-item-row';
 
 export function MenuScreen(): ReactNode {
   const { t } = useTranslation('menu-editor');
@@ -62,11 +62,9 @@ export function MenuScreen(): ReactNode {
       ) : (
         <RowCard label={t('menu.itemCount', { count: menu.length })}>
           {menu.map((item) => (
-            <ListItem
+            <MenuItemRow
               key={item.id}
-              title={item.name}
-              subtitle={item.note}
-              value={formatPrice(item.priceYen)}
+              item={item}
               onPress={() => navigation.navigate('MenuItem', { itemId: item.id })}
             />
           ))}

@@ -1,10 +1,11 @@
-import { formatPrice, MAX_MENU_ITEM_COUNT } from '@takeout/domain/listing/menu-item';
+import { MAX_MENU_ITEM_COUNT } from '@takeout/domain/listing/menu-item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/banner';
 import { Icon } from '../../../ui/icon';
 import { ListItem } from '../../../ui/list-item';
 import { RowCard } from '../row-card';
+import { MenuItemRow } from './menu-item-row';
 import type { PastedLine } from './pasted-lines';
 
 /** Unreadable lines come first, where a long menu cannot hide them. */
@@ -25,12 +26,10 @@ export function PastePreview({ lines }: { lines: PastedLine[] }): ReactNode {
           .slice(0, MAX_MENU_ITEM_COUNT)
           .map(({ text, item, isDuplicate }, index) =>
             item ? (
-              <ListItem
+              <MenuItemRow
                 key={index}
-                title={item.name}
-                subtitle={isDuplicate ? t('paste.duplicate') : item.note}
-                color={isDuplicate ? 'secondaryText' : undefined}
-                value={formatPrice(item.priceYen)}
+                item={isDuplicate ? { ...item, note: t('paste.duplicate') } : item}
+                isDimmed={isDuplicate}
               />
             ) : (
               <ListItem
