@@ -3,7 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isTransientDatabaseError } from '../database/transient-errors';
 
 /** Fastify sets `statusCode` on the errors that it raises for a request that it cannot read. */
-export function toApiError(error: Error & Partial<FastifyError>): ApiError {
+function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new ApiError('payload_too_large', error.message);

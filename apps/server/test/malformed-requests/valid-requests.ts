@@ -46,6 +46,7 @@ function getValidValues(listing: Listing): Record<string, unknown> {
     locale: 'ja',
     lang: 'ja',
     reason: 'other',
+    step: 'delete',
   };
 }
 
@@ -65,7 +66,8 @@ export function buildValidRequest({ url, schema }: RouteOptions, listing: Listin
 
   return {
     params: pickValues(url.match(/(?<=:)\w+/g) ?? []),
-    query: pickValues(listFieldNames(schema?.querystring)),
+    // The web pages read `lang` without a schema.
+    query: pickValues(schema?.hide ? ['lang'] : listFieldNames(schema?.querystring)),
     body: pickValues(listFieldNames(schema?.body)),
   };
 }
