@@ -22,6 +22,11 @@ function createPlatformProject(platform) {
     // Vitest runs the contract suite.
     testPathIgnorePatterns: ['<rootDir>/test/unit/', '<rootDir>/test/contract/'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro bundles the source. The worklets plugin misses the gestures of the CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setup-common.ts',

@@ -6,6 +6,7 @@ import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { createStyles } from '../../ui/theme/create-styles';
 import { RADII, SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { extractCodeDigits } from './extract-code-digits';
 
 interface CodeInputProps {
@@ -47,7 +48,7 @@ export function CodeInput({ digits, isInvalid, isLocked, onChange }: CodeInputPr
               isInvalid && styles.invalid,
             ]}
           >
-            <Text variant="title" maxFontSizeMultiplier={1.4}>
+            <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {digits[index]}
             </Text>
           </View>

@@ -100,7 +100,7 @@ export const accountStrings = defineStrings({
     },
     blocked: {
       title: 'ブロック中の掲載者',
-      description: 'この端末では、次の掲載者のお店を表示しません。',
+      description: '次の掲載者のお店は表示されません。',
       operatorOf: '「{{name}}」の掲載者',
       unblock: '解除',
       unblockLabel: '「{{name}}」の掲載者のブロックを解除',

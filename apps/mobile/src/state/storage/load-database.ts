@@ -4,20 +4,31 @@ import { readFavourites } from '../favourites/favourite-table';
 import { cachedResultsAtom, readCachedResults } from '../listings/result-cache';
 import type { Store } from '../store';
 import { databaseAtom } from './database-atom';
+import { migrateDatabase, MIGRATIONS, readSchemaVersion } from './migrations';
 import { persistedValuesAtom, readPersistedValues } from './persisted-values';
-import { ensureSchema, recreateSchema } from './schema';
 
-/** Never rejects: an unreadable database is replaced, and one that cannot be replaced is unused. */
+async function loadTables(store: Store, database: SqlDatabase): Promise<void> {
+  const [values, favourites, results] = await Promise.all([
+    readPersistedValues(database),
+    readFavourites(database),
+    readCachedResults(database),
+  ]);
+  store.set(persistedValuesAtom, values);
+  store.set(favouritesByUserAtom, favourites);
+  store.set(cachedResultsAtom, results);
+}
+
+/** Replaces a database that cannot be read. Never rejects. */
 export async function loadDatabase(store: Store, database: SqlDatabase): Promise<void> {
-  async function loadTables(): Promise<void> {
-    store.set(persistedValuesAtom, await readPersistedValues(database));
-    store.set(favouritesByUserAtom, await readFavourites(database));
-    store.set(cachedResultsAtom, await readCachedResults(database));
+  try {
+    await readSchemaVersion(database).catch(() => database.reset());
+    await migrateDatabase(database, MIGRATIONS);
+    await loadTables(store, database).catch(async () => {
+      await database.reset();
+      await migrateDatabase(database, MIGRATIONS);
+    });
     store.set(databaseAtom, database);
+  } catch {
+    // A write failed, as on a full disk. The app runs from memory, and the next start tries again.
   }
-
-  await ensureSchema(database)
-    .then(loadTables)
-    .catch(() => recreateSchema(database).then(loadTables))
-    .catch(() => undefined);
 }
