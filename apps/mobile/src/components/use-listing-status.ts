@@ -3,7 +3,8 @@ import { getDistanceMeters } from '@takeout/domain/geo/distance';
 import { getStatusLabel, type StatusLabel } from '@takeout/domain/labels/status-labels';
 import type { ListingSummary } from '@takeout/domain/listing/listing';
 import { getListingPosition } from '@takeout/domain/listing/listing-position';
-import { getOpenStatus, isOnSale } from '@takeout/domain/status/open-status';
+import { isKnownClosed } from '@takeout/domain/status/known-closed';
+import { getOpenStatus } from '@takeout/domain/status/open-status';
 import { findCurrentStop } from '@takeout/domain/stops/current-stop';
 import type { ScheduleStop } from '@takeout/domain/stops/schedule-stop';
 import { useLocale } from '../i18n/use-locale';
@@ -11,7 +12,6 @@ import { useNowSelector } from '../state/now';
 
 export interface CurrentListingStatus {
   label: StatusLabel;
-  /** False for a shop that lists no hours, which may well be open. */
   isClosed: boolean;
   position: Coordinates | null;
   distanceMeters: number | null;
@@ -30,7 +30,7 @@ export function useListingStatus(
     const position = getListingPosition(listing, now);
     return {
       label: getStatusLabel(status, now, locale),
-      isClosed: !isOnSale(status) && status.kind !== 'hoursNotListed',
+      isClosed: isKnownClosed(status),
       position,
       distanceMeters: origin && position && getDistanceMeters(origin, position),
       currentStop: listing.type === 'truck' ? findCurrentStop(listing.stops, now) : undefined,

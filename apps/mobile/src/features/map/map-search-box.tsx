@@ -9,6 +9,7 @@ import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 
 /** Names the chosen place, and opens place search. */
 export function MapSearchBox(): ReactNode {
@@ -30,6 +31,7 @@ export function MapSearchBox(): ReactNode {
         color={name ? 'text' : 'secondaryText'}
         isBold={name !== null}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.text}
       >
         {name ?? t('place-search:placeholder')}

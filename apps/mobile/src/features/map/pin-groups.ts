@@ -5,7 +5,7 @@ import Supercluster from 'supercluster';
 import { TILE_SIZE } from './map-framing';
 
 /** In points. Pins that are closer than this hide a part of each other's icon. */
-const CLUSTER_RADIUS = 28;
+const CLUSTER_RADIUS = 30;
 const MAX_CLUSTER_ZOOM = 19;
 /** Pins this close to their centre count as being at one coordinate. */
 const STACK_RADIUS_METERS = 10;

@@ -6,6 +6,7 @@ import { useReferencePosition } from '../../state/location/use-reference-point';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { FloatingPanel } from './floating-panel';
 import type { MapSelection } from './use-map-selection';
 
@@ -28,7 +29,12 @@ export function SelectionPanel({ selection }: { selection: MapSelection }): Reac
   return (
     <FloatingPanel key="list" announcement={title} onDismiss={clear}>
       <View style={styles.header}>
-        <Text variant="name" role="heading" style={styles.title}>
+        <Text
+          variant="name"
+          role="heading"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="close" label={t('common:close')} onPress={clear} />

@@ -7,6 +7,8 @@ import { useStablePosition } from '../../state/listings/use-stable-position';
 const INITIAL_RADIUS_METERS = 600;
 
 interface CameraTargets {
+  /** There is no reference point, and the user has not moved the camera. */
+  showsJapan: boolean;
   /** The reference point while the camera follows it, otherwise null. */
   overviewCenter: Coordinates | null;
   /** Null while results load. */
@@ -25,7 +27,7 @@ export interface MapCameraState {
 }
 
 export function useMapCamera(targets: CameraTargets): MapCameraState {
-  const { overviewRadiusMeters, bottomPadding } = targets;
+  const { showsJapan, overviewRadiusMeters, bottomPadding } = targets;
   const overviewCenter = useStablePosition(targets.overviewCenter);
   const selectedPosition = useStablePosition(targets.selectedPosition);
   const cameraRef = useRef<MapCamera>(null);
@@ -33,6 +35,10 @@ export function useMapCamera(targets: CameraTargets): MapCameraState {
     overviewCenter ? createRegion(overviewCenter, INITIAL_RADIUS_METERS) : JAPAN_REGION,
   );
   const [region, setRegion] = useState(initialRegion);
+
+  useEffect(() => {
+    if (showsJapan) cameraRef.current?.moveToRegion(JAPAN_REGION);
+  }, [showsJapan, bottomPadding]);
 
   useEffect(() => {
     if (!overviewCenter) return;

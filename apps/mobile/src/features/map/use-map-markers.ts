@@ -1,7 +1,8 @@
 import { formatDistance } from '@takeout/domain/geo/distance';
 import { getCategoryLabel, getListingTypeLabel } from '@takeout/domain/labels/category-labels';
 import { getStatusLabel } from '@takeout/domain/labels/status-labels';
-import { getOpenStatus, isOnSale } from '@takeout/domain/status/open-status';
+import { isKnownClosed } from '@takeout/domain/status/known-closed';
+import { getOpenStatus } from '@takeout/domain/status/open-status';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import type { MapMarker } from '../../services/map-view';
@@ -27,7 +28,7 @@ export function useMapMarkers(
   function createListingMarker(listing: PlacedListing): MapMarker {
     const isSelected = listing.id === selectedListing?.id;
     const status = getOpenStatus(listing, now);
-    const isFaded = !isOnSale(status) && status.kind !== 'hoursNotListed';
+    const isFaded = isKnownClosed(status);
     const description = [
       listing.name,
       listing.category && getCategoryLabel(listing.category, locale),

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useMapListings, type MapListings } from '../../state/listings/use-map-listings';
-import { useReferencePosition } from '../../state/location/use-reference-point';
+import { useReferencePoint, useReferencePosition } from '../../state/location/use-reference-point';
 import { getOverviewRadiusMeters } from './map-framing';
 import { isPlaced, type PlacedListing } from './pin-groups';
 import { useAreaSearch, type AreaSearch } from './use-area-search';
@@ -21,8 +21,10 @@ export function useMapModel(bottomPadding: number): MapModel {
   const { area, isFollowing } = areaSearch;
   const results = useMapListings(area, useReferencePosition());
   const listings = useMemo(() => results.listings.filter(isPlaced), [results.listings]);
+  const isUnavailable = useReferencePoint().kind === 'unavailable';
   const selection = useMapSelection(listings);
   const camera = useMapCamera({
+    showsJapan: isFollowing && isUnavailable,
     overviewCenter: isFollowing && !selection.isAll ? area : null,
     overviewRadiusMeters:
       area && results.status !== 'loading' ? getOverviewRadiusMeters(area, listings) : null,

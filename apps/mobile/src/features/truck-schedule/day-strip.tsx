@@ -7,11 +7,9 @@ import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { DISABLED_OPACITY, RADII, SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { useIsNarrow } from '../../ui/use-is-narrow';
 import { canAddStopOn, listWeekDates } from './schedule-weeks';
-
-/** Seven columns have no room for more. */
-const MAX_DAY_FONT_SCALE = 1.3;
 
 interface DayStripProps {
   /** Any date in the week to show. */
@@ -44,7 +42,7 @@ function Day(props: DayStripProps & { date: string }): ReactNode {
   const isDisabled = !isSelected && !canAddStopOn(date, today);
   const textProps = {
     color: isSelected ? 'onAccent' : 'text',
-    maxFontSizeMultiplier: MAX_DAY_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
   } as const;
   return (
     <Pressable

@@ -3,7 +3,7 @@ import { defineStrings } from '../define-strings';
 export const placeSearchStrings = defineStrings({
   en: {
     title: 'Search for a place',
-    placeholder: 'Station, area or address',
+    placeholder: 'Station or address',
     useMyLocation: 'Use my location',
     locating: 'Finding your location…',
     recent: 'Recent',
@@ -22,19 +22,19 @@ export const placeSearchStrings = defineStrings({
   },
   ja: {
     title: '場所を検索',
-    placeholder: '駅名・地名・住所で検索',
+    placeholder: '駅名・住所で検索',
     useMyLocation: '現在地を使う',
     locating: '現在地を確認中…',
     recent: '最近の場所',
     clearRecent: '最近の場所をクリア',
     introTitle: 'どこで探しますか？',
-    introHint: '駅名・地名・住所を入力してください。ひらがなやローマ字でも探せます。',
+    introHint: 'ひらがなやローマ字でも検索できます。',
     noMatch: '場所が見つかりません',
     noMatchHint: '入力内容を確認するか、近くの駅名でお試しください。',
     unavailable: '検索を利用できません',
     unavailableHint: '通信環境を確認して、もう一度お試しください。',
     locationFailure: {
-      denied: '位置情報の利用が許可されていません。設定から許可できます。',
+      denied: '位置情報がオフです。設定から許可できます。',
       no_fix: '現在地を取得できませんでした。位置情報がオンか確認して、もう一度お試しください。',
       outside_japan: '現在地が日本国外のようです。このアプリは日本国内のみ対応しています。',
     },
