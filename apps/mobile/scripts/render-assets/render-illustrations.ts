@@ -8,18 +8,13 @@ const SIZE_PIXELS = 432;
 const EMOJI_BY_NAME = {
   bento: 'bento-box',
   blocked: 'shield',
-  calendar: 'spiral-calendar',
-  camera: 'camera',
-  check: 'check-mark-button',
   curry: 'curry-rice',
   heart: 'red-heart',
   japan: 'map-of-japan',
   leaf: 'seedling',
   location: 'compass',
   lock: 'locked',
-  mail: 'envelope',
   map: 'world-map',
-  menu: 'fork-and-knife-with-plate',
   offline: 'satellite-antenna',
   ramen: 'steaming-bowl',
   riceBall: 'rice-ball',
@@ -28,7 +23,6 @@ const EMOJI_BY_NAME = {
   sushi: 'sushi',
   truck: 'delivery-truck',
   warning: 'construction',
-  wave: 'waving-hand',
 };
 
 function createEmojiSvg(emojiName: string): string {

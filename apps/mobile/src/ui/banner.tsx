@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -12,6 +18,9 @@ const TONES = {
   error: { foreground: 'error', background: 'errorTint', icon: 'error-fill' },
 } as const;
 
+/** With less room than this, the action wraps under the message. */
+const MIN_NOTICE_WIDTH = 170;
+
 interface BannerProps {
   message: string;
   tone?: keyof typeof TONES;
@@ -22,10 +31,16 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'neutral', icon, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background, icon: defaultIcon } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <View accessible role="alert" aria-live="polite" style={styles.notice}>
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.notice, { flexBasis: MIN_NOTICE_WIDTH * fontScale }]}
+      >
         <Icon name={icon ?? defaultIcon} size={20} color={foreground} />
         <Text variant="meta" color={foreground} style={styles.message}>
           {message}
@@ -47,7 +62,8 @@ const styles = StyleSheet.create({
   },
   notice: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexShrink: 1,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

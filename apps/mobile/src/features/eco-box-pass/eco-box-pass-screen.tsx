@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListingFallbackScreen } from '../../components/listing-fallback-screen';
+import { useLocale } from '../../i18n/use-locale';
 import type { RootScreenProps } from '../../services/navigation-types';
 import { useListingDetail } from '../../state/listings/use-listing-detail';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,6 +16,7 @@ import { PassTicket } from './pass-ticket';
 
 export function EcoBoxPassScreen({ route, navigation }: RootScreenProps<'EcoBoxPass'>): ReactNode {
   const { t } = useTranslation(['eco-box-pass', 'common']);
+  const locale = useLocale();
   const { listing, status, refresh } = useListingDetail(route.params.listingId);
 
   if (!listing) return <ListingFallbackScreen status={status} refresh={refresh} />;
@@ -49,6 +51,11 @@ export function EcoBoxPassScreen({ route, navigation }: RootScreenProps<'EcoBoxP
             <Text variant="heading" color="onEco" align="center">
               {t('declaration', { lng: 'ja' })}
             </Text>
+            {locale !== 'ja' && (
+              <Text color="onEco" isBold align="center">
+                {t('declaration')}
+              </Text>
+            )}
             <Text variant="meta" color="onEco" align="center">
               {t('instruction')}
             </Text>

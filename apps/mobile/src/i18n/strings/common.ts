@@ -7,7 +7,7 @@ export const commonStrings = defineStrings({
     cancel: 'Cancel',
     save: 'Save',
     delete: 'Delete',
-    edit: 'Edit',
+
     add: 'Add',
     remove: 'Remove',
     done: 'Done',
@@ -26,7 +26,7 @@ export const commonStrings = defineStrings({
     cancel: 'キャンセル',
     save: '保存',
     delete: '削除',
-    edit: '編集',
+
     add: '追加',
     remove: '削除',
     done: '完了',

@@ -8,5 +8,5 @@ export const MOTION = { enterMs: 350, exitMs: 250, pressedScale: 0.98 } as const
 
 export const DISABLED_OPACITY = 0.45;
 
-/** Only for controls over the map. */
-export const FLOATING_SHADOW = { boxShadow: '0 2px 8px #00000033' } as const;
+/** Only for controls over the map. The light ring separates them from a dark map. */
+export const FLOATING_SHADOW = { boxShadow: '0 0 0 1px #FFFFFF29, 0 2px 8px #00000033' } as const;
