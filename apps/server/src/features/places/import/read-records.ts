@@ -24,7 +24,7 @@ export const degreesCellSchema = z
   .string()
   .normalize('NFKC')
   .min(1, 'required')
-  .regex(/^[+-]?\d+(\.\d+)?$/, 'invalid')
+  .regex(/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i, 'invalid')
   .transform(Number);
 
 export const COORDINATE_COLUMNS = {

@@ -6,7 +6,7 @@ import { EXACT_MATCH_POINTS, getNearnessPoints, getOrigin, selectBest } from '..
 import { findAddressMatches } from './address-matches';
 import { findGazetteerMatches } from './gazetteer-matches';
 import { keepLongestMatches, type PlaceMatch } from './place-match';
-import { getSearchTerms } from './search-terms';
+import { getSearchTerms, type SearchTerm } from './search-terms';
 import { findTownMatches } from './town-matches';
 
 const POINTS_BY_MATCH_KIND = { exact: EXACT_MATCH_POINTS, completion: 0, partial: -70 };
@@ -25,6 +25,32 @@ function getPoints({ place, kind, term }: PlaceMatch, origin: Coordinates | null
   );
 }
 
+/** Starts with the narrowest term, and stops once a town completes an address. */
+async function findStoredMatches(
+  database: Queryable,
+  terms: SearchTerm[],
+  origin: Coordinates | null,
+  limit: number,
+): Promise<Record<'towns' | 'addresses', PlaceMatch[]>> {
+  const towns: PlaceMatch[] = [];
+  const addresses: PlaceMatch[] = [];
+  const sortedTerms = terms.toSorted(
+    (left, right) =>
+      left.key.length - right.key.length ||
+      Number(left.isApproximate) - Number(right.isApproximate),
+  );
+  for (const term of sortedTerms) {
+    const [termTowns, termAddresses] = await Promise.all([
+      findTownMatches(database, term, origin, limit),
+      findAddressMatches(database, term, origin, limit),
+    ]);
+    towns.push(...termTowns);
+    addresses.push(...termAddresses);
+    if (term.isAddress && !term.isApproximate && termTowns.length > 0) break;
+  }
+  return { towns, addresses };
+}
+
 function toPlace(place: RankedPlace): Place {
   const { name, city, lat, lng, placeType, romanizedName, romanizedCity } = place;
   return { name, city, country: 'Japan', lat, lng, placeType, romanizedName, romanizedCity };
@@ -33,17 +59,10 @@ function toPlace(place: RankedPlace): Place {
 /** Ranks areas, stations, towns and shop addresses by match, importance and nearness. */
 export async function searchPlaces(database: Queryable, query: PlaceQuery): Promise<Place[]> {
   const origin = getOrigin(query);
-  const nameMatches: PlaceMatch[] = [];
-  const addressMatches: PlaceMatch[] = [];
-  for (const term of getSearchTerms(query.q)) {
-    const [towns, addresses] = await Promise.all([
-      findTownMatches(database, term, origin, query.limit),
-      findAddressMatches(database, term, origin, query.limit),
-    ]);
-    nameMatches.push(...findGazetteerMatches(term), ...towns);
-    addressMatches.push(...addresses);
-  }
-  const scoredPlaces = [...keepLongestMatches(nameMatches), ...addressMatches].map((match) => ({
+  const terms = getSearchTerms(query.q);
+  const { towns, addresses } = await findStoredMatches(database, terms, origin, query.limit);
+  const nameMatches = keepLongestMatches([...terms.flatMap(findGazetteerMatches), ...towns]);
+  const scoredPlaces = [...nameMatches, ...addresses].map((match) => ({
     item: match.place,
     points: getPoints(match, origin),
   }));

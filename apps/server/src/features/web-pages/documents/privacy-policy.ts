@@ -48,7 +48,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: 'Other companies',
         paragraphs: [
           'Our hosting and email providers process data on our behalf. The map comes from Apple on iPhone and from Google on Android, which therefore learn the area that you view. Directions open in a maps service, which receives the destination. Their own privacy policies apply. Otherwise we disclose data only where the law requires it.',
-          'Our application’s logs record the kind, result and duration of each request. They hold no IP address, email address, location or search text.',
+          'Our application’s logs record the kind, result and duration of each request. They hold no IP address, email address, location or search text. Your IP address is held only in the server’s memory, to limit the rate of requests.',
         ],
       },
       {
@@ -104,7 +104,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: '外部の事業者',
         paragraphs: [
           'サーバーの運用とメールの送信は、外部の事業者に委託しています。地図はiPhoneではApple、AndroidではGoogleが提供するため、表示中の範囲が各社に伝わります。経路案内は地図サービスで開き、目的地がそのサービスに渡ります。これらには各社のプライバシーポリシーが適用されます。そのほか、法令に基づく場合を除き、情報を第三者に提供しません。',
-          'アプリケーションのログには、リクエストの種類、結果、処理時間を記録します。IPアドレス、メールアドレス、位置情報、検索語は含みません。',
+          'アプリケーションのログには、リクエストの種類、結果、処理時間を記録します。IPアドレス、メールアドレス、位置情報、検索語は含みません。IPアドレスは、アクセス数を制限するためにサーバーのメモリ上でのみ保持します。',
         ],
       },
       {

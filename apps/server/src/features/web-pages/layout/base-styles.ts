@@ -18,7 +18,7 @@ export const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0; }
 body {
   display: flex; flex-direction: column; min-height: 100dvh;
-  background: var(--background); color: var(--text); overflow-wrap: anywhere;
+  background: var(--background); color: var(--text); overflow-wrap: anywhere; line-break: strict;
   font: 1rem/1.5 -apple-system, "Hiragino Sans", "Noto Sans JP", "Noto Sans CJK JP", "Segoe UI", Meiryo, sans-serif;
 }
 h1 { font-size: 1.75rem; line-height: 1.25; }
@@ -33,9 +33,10 @@ main { flex: 1; }
 .site-header, .site-footer { display: flex; align-items: center; column-gap: 20px; }
 .site-header { justify-content: space-between; min-height: 56px; }
 .site-footer { flex-wrap: wrap; margin-top: 40px; padding-block: 8px; border-top: 1px solid var(--divider); }
-.site-header a, .site-footer a { display: flex; align-items: center; min-height: 48px; color: var(--secondary-text); font-size: 0.875rem; }
-.site-header a { flex: none; }
-.brand { display: flex; align-items: center; gap: 8px; font-weight: 700; line-height: 1.2; }
+.site-header a, .site-footer a { display: flex; align-items: center; min-height: 48px; color: var(--secondary-text); font-size: 0.875rem; text-decoration: none; }
+.site-header a:hover, .site-footer a:hover { text-decoration: underline; }
+.site-header a { flex: none; color: var(--accent); font-weight: 700; }
+.brand { display: flex; align-items: center; gap: 8px; font-size: clamp(0.875rem, 4.2vw, 1rem); font-weight: 700; line-height: 1.2; }
 
 .button {
   display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 48px; padding: 8px 16px;
@@ -50,7 +51,7 @@ main { flex: 1; }
 .notice { display: grid; gap: 16px; max-width: 26rem; margin: clamp(16px, 8vh, 96px) auto 0; }
 .notice h1 { font-size: 1.5rem; }
 .notice h1, .notice > p { text-align: center; text-wrap: balance; word-break: auto-phrase; }
-.notice > p { color: var(--secondary-text); }
+.notice > p { margin-block: -4px 8px; color: var(--secondary-text); }
 .notice-picture { display: grid; place-items: center; justify-self: center; width: 112px; height: 112px; border-radius: 50%; background: var(--accent-tint); color: var(--accent); font-size: 44px; }
 form { display: grid; gap: 12px; }
 label { display: grid; gap: 4px; font-size: 0.875rem; font-weight: 700; }

@@ -30,6 +30,7 @@ export const LISTING_STYLES = `
 .rows { padding: 0; list-style: none; }
 .rows li { display: flex; gap: 12px; padding-block: 12px; border-bottom: 1px solid var(--divider); }
 .rows li > div { flex: 1; min-width: 0; }
+.menu li:last-child { padding-bottom: 0; border: 0; }
 .price { white-space: nowrap; font-variant-numeric: tabular-nums; }
 
 .visit h2 { margin-bottom: 8px; }
