@@ -1,7 +1,6 @@
 /** Packages that ship JSX, Flow or ES modules. A name also matches the names that it prefixes. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
-  '@gorhom',
   '@react-native',
   '@react-navigation',
   'burnt',
