@@ -1,6 +1,7 @@
 import { buildShop } from '@takeout/domain/test/factories';
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderEditor, toggleSwitch } from '../operator/editor-steps';
+import { renderEditor, toggleSwitch } from '../operator/editor-steps';
+import { pressButton } from '../support/press-button';
 
 it('blocks publishing with an error on the perk field when the eco box has no perk', async () => {
   const app = await renderEditor(buildShop({ status: 'draft' }));

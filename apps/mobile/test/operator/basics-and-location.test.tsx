@@ -2,8 +2,9 @@ import { buildShop, SHIBUYA } from '@takeout/domain/test/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_ADDRESS, FAKE_KAMAKURA, FAKE_SUGGESTION } from '../../dev/fake-geocoding';
 import { FAKE_MAP_TEST_ID } from '../../dev/fake-map-view';
+import { pressButton } from '../support/press-button';
 import { actAsync, renderApp, type RenderAppOptions } from '../support/render-app';
-import { buildEmptyDraft, pressButton, renderEditor, typeText } from './editor-steps';
+import { buildEmptyDraft, renderEditor, typeText } from './editor-steps';
 
 const KAMAKURA_ADDRESS = '神奈川県鎌倉市小町1-1';
 const KAMAKURA = { lat: FAKE_KAMAKURA.lat, lng: FAKE_KAMAKURA.lng };
@@ -24,7 +25,7 @@ describe('new listing', () => {
   it('creates a draft from a name, a type and a category', async () => {
     const app = await renderNewListing();
     await typeText('Name', '　Spice Wagon ');
-    await actAsync(() => fireEvent.press(screen.getByRole('radio', { name: 'Truck' })));
+    await pressButton('Truck', 'radio');
     await pressButton('Curry');
 
     expect(await app.createListing()).toMatchObject([

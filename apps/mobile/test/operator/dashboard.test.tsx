@@ -8,8 +8,9 @@ import {
 } from '@takeout/domain/test/factories';
 import { parseJapanTime } from '@takeout/domain/time/japan-time';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { pressButton } from '../support/press-button';
 import { renderApp, type RenderAppOptions } from '../support/render-app';
-import { buildEmptyDraft, pressButton } from './editor-steps';
+import { buildEmptyDraft } from './editor-steps';
 
 async function renderDashboard(ownListings: Listing[], options: RenderAppOptions = {}) {
   const app = await renderApp({ ownListings, route: { name: 'OperatorDashboard' }, ...options });
@@ -91,6 +92,7 @@ describe('Today card', () => {
   ])('reopens when "%s" is undone', async (buttonName, listing) => {
     await renderDashboard([listing]);
     await pressButton(buttonName);
+    await screen.findByRole('button', { name: 'Undo', disabled: false });
 
     await pressButton('Undo');
 

@@ -2,16 +2,11 @@ import type { Listing } from '@takeout/domain/listing/listing';
 import { buildShop } from '@takeout/domain/test/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PICKER_TEST_ID } from '../../dev/fake-date-time-picker';
+import { pressButton } from '../support/press-button';
 import { actAsync, renderApp, type RenderAppOptions } from '../support/render-app';
 
 export function buildEmptyDraft(overrides: Partial<Listing> = {}) {
   return buildShop({ status: 'draft', lat: null, lng: null, hours: {}, menu: [], ...overrides });
-}
-
-/** Waits for an enabled button, but not for its handler, which may be waiting for a dialog. */
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await actAsync(() => void fireEvent.press(button));
 }
 
 export async function typeText(label: string, text: string) {

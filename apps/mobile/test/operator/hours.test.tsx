@@ -7,14 +7,9 @@ import {
   TUESDAY,
 } from '@takeout/domain/test/factories';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../support/press-button';
 import { actAsync } from '../support/render-app';
-import {
-  buildEmptyDraft,
-  pickValue,
-  pressButton,
-  renderEditor,
-  toggleSwitch,
-} from './editor-steps';
+import { buildEmptyDraft, pickValue, renderEditor, toggleSwitch } from './editor-steps';
 
 const LUNCH = [{ open: '11:00', close: '14:00' }];
 

@@ -1,7 +1,8 @@
 import { MAX_MENU_ITEM_COUNT } from '@takeout/domain/listing/menu-item';
 import { buildMenuItem, buildShop } from '@takeout/domain/test/factories';
 import { screen } from '@testing-library/react-native';
-import { buildEmptyDraft, pressButton, renderEditor, typeText } from './editor-steps';
+import { pressButton } from '../support/press-button';
+import { buildEmptyDraft, renderEditor, typeText } from './editor-steps';
 
 const PRICE_LABEL = 'Price in yen, tax included';
 

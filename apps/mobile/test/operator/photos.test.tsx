@@ -4,8 +4,9 @@ import { buildShop } from '@takeout/domain/test/factories';
 import { screen } from '@testing-library/react-native';
 import { buildPickedImage } from '../../dev/fake-image-picker';
 import { FAKE_SETTINGS_URL } from '../../dev/fake-interaction';
+import { pressButton } from '../support/press-button';
 import { actAsync } from '../support/render-app';
-import { pressButton, renderEditor } from './editor-steps';
+import { renderEditor } from './editor-steps';
 
 function buildPhotos(length: number) {
   return Array.from({ length }, () => ({

@@ -1,7 +1,8 @@
 import { buildMenuItem, buildShop, buildTruck } from '@takeout/domain/test/factories';
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/press-button';
 import { renderApp } from '../support/render-app';
-import { buildEmptyDraft, pressButton, renderEditor, toggleSwitch, typeText } from './editor-steps';
+import { buildEmptyDraft, renderEditor, toggleSwitch, typeText } from './editor-steps';
 
 describe('publishing', () => {
   it.each([

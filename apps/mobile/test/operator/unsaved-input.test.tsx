@@ -1,8 +1,10 @@
 import { buildShop } from '@takeout/domain/test/factories';
 import { screen } from '@testing-library/react-native';
 import { writeStoredSession } from '../../src/state/session/session-storage';
+import { pressButton } from '../support/press-button';
 import { renderApp, type TestApp } from '../support/render-app';
-import { pickValue, pressButton, renderEditor, typeText } from './editor-steps';
+import { completeSignIn } from '../support/sign-in-steps';
+import { pickValue, renderEditor, typeText } from './editor-steps';
 
 const DESCRIPTION_LABEL = 'Description (optional)';
 const DESCRIPTION = 'Made to order';
@@ -137,10 +139,7 @@ describe('accounts', () => {
     await pressButton('Continue');
 
     await pressButton('Sign in');
-    await typeText('Email address', 'aki@example.com');
-    await pressButton('Send code');
-    await screen.findByLabelText('6-digit code');
-    await typeText('6-digit code', app.server.getLastCode());
+    await completeSignIn(app);
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Naan Stand');
   });

@@ -17,7 +17,8 @@ const LIST_MARKER = /^(?:[・･•●○◎■□◆◇▶★☆*＊\-－\s]+|[
 const SEPARATOR = /[\s.．…‥⋯・･:：,，、/／|｜=＝\-－–—―─→]/;
 /** Ends the text before a number that is a fraction, a range, a surcharge or a price before tax. */
 const PRICE_QUALIFIER = /(?:\d[.,、/-]?|[+~〜]\s*|(?:税抜き?|税別|本体(?:価格)?)[\s:)]*)$/;
-const MARKED_PRICE = /[¥\\]\s*\d|\d\s*円/;
+/** A number with a currency mark, or with three digits and no unit, as in "並 500 大 600". */
+const PRICE_IN_NAME = /[¥\\]\s*\d|\d\s*円|\d{3}(?:$|[\s/](?!m?[lg]\b))/;
 /** A final single digit is more often part of the name, as in "Set 2". */
 const SINGLE_DIGIT = /^[1-9１-９]$/;
 
@@ -42,12 +43,12 @@ function splitNameAndPrice(text: string): string[] {
   if (priceIndex === undefined) return [];
   const name = text.slice(0, priceIndex);
   const price = text.slice(priceIndex);
-  const normalizedName = name.normalize('NFKC');
+  const trimmedName = trimSeparators(name);
   const isAmbiguous =
-    PRICE_QUALIFIER.test(normalizedName) ||
-    MARKED_PRICE.test(normalizedName) ||
+    PRICE_QUALIFIER.test(name.normalize('NFKC')) ||
+    PRICE_IN_NAME.test(trimmedName.normalize('NFKC')) ||
     SINGLE_DIGIT.test(price);
-  return isAmbiguous ? [] : [trimSeparators(name), price];
+  return isAmbiguous ? [] : [trimmedName, price];
 }
 
 /** Tabs separate a spreadsheet's columns: name, price and an optional note. */

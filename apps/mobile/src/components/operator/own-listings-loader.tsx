@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useOwnListings } from '../../state/operator/use-own-listings';
 import { useSession } from '../../state/session/use-session';
 import { EmptyState } from '../../ui/empty-state';
-import { ErrorState } from '../../ui/error-state';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { RADII, SPACING } from '../../ui/theme/tokens';
+import { LoadFailure } from '../load-failure';
 
 interface OwnListingsLoaderProps {
   /** The header of the signed-out, loading and error screens. */
@@ -22,7 +22,8 @@ export function OwnListingsLoader({ title, children }: OwnListingsLoaderProps): 
   const { t } = useTranslation('operator');
   const navigation = useNavigation();
   const { user } = useSession();
-  const { data: listings, error, isFetching, refetch } = useOwnListings();
+  const { data: listings, isError, isFetching, refetch } = useOwnListings();
+  const hasFailed = isError && !isFetching;
 
   if (user && listings) return children(listings);
   return (
@@ -36,10 +37,8 @@ export function OwnListingsLoader({ title, children }: OwnListingsLoaderProps): 
           action={{ label: t('signedOut.action'), onPress: () => navigation.navigate('SignIn') }}
         />
       )}
-      {user && error && (
-        <ErrorState error={error} onRetry={() => void refetch()} isRetrying={isFetching} />
-      )}
-      {user && !error && (
+      {user && hasFailed && <LoadFailure onRetry={() => void refetch()} />}
+      {user && !hasFailed && (
         <SkeletonGroup style={styles.skeletons}>
           {[160, 72, 72].map((height, index) => (
             <Skeleton key={index} height={height} radius={RADII.card} />

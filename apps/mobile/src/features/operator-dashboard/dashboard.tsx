@@ -20,11 +20,6 @@ export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNod
   const navigation = useNavigation();
   const { isError, refetch } = useOwnListings();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isEmpty = listings.length === 0;
-  const newListingAction = {
-    label: t('newListing'),
-    onPress: () => navigation.navigate('ListingEditor'),
-  };
 
   async function refreshListings(): Promise<void> {
     setIsRefreshing(true);
@@ -34,7 +29,11 @@ export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNod
 
   const footer =
     listings.length < MAX_LISTINGS_PER_ACCOUNT ? (
-      <Button icon="add" {...newListingAction} />
+      <Button
+        icon="add"
+        label={t('newListing')}
+        onPress={() => navigation.navigate('ListingEditor')}
+      />
     ) : (
       <Banner message={t('limitReached', { limit: MAX_LISTINGS_PER_ACCOUNT })} />
     );
@@ -47,18 +46,17 @@ export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNod
           <OfflineBanner hasRefreshFailed={isError} onRetry={refreshListings} />
         </>
       }
-      footer={!isEmpty && footer}
+      footer={footer}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshListings} />}
     >
       {listings.filter(isPubliclyVisible).map((listing) => (
         <TodayCard key={listing.id} listing={listing} />
       ))}
-      {isEmpty ? (
+      {listings.length === 0 ? (
         <EmptyState
           illustration="shop"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={newListingAction}
           isInline
         />
       ) : (

@@ -1,12 +1,10 @@
-import { getCategoryLabel } from '@takeout/domain/labels/category-labels';
 import { CATEGORIES, type Category } from '@takeout/domain/listing/category';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../../i18n/use-locale';
-import { Chip } from '../../../ui/chip';
-import { getCategoryTheme } from '../../../ui/theme/category-theme';
-import { useTheme } from '../../../ui/theme/theme-provider';
-import { ChipGroup } from '../chip-group';
+import { StyleSheet, View } from 'react-native';
+import { CategoryChip } from '../../../components/category-chip';
+import { FieldLabel } from '../../../ui/field-label';
+import { SPACING } from '../../../ui/theme/tokens';
 
 interface CategoryPickerProps {
   value: Category | null;
@@ -15,23 +13,24 @@ interface CategoryPickerProps {
 
 export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactNode {
   const { t } = useTranslation('listing-sections');
-  const locale = useLocale();
-  const theme = useTheme();
   return (
-    <ChipGroup label={t('basics.category')}>
-      {CATEGORIES.map((category) => {
-        const { icon, glyph } = getCategoryTheme(category, theme);
-        return (
-          <Chip
+    <View style={styles.picker}>
+      <FieldLabel text={t('basics.category')} />
+      <View style={styles.chips}>
+        {CATEGORIES.map((category) => (
+          <CategoryChip
             key={category}
-            label={getCategoryLabel(category, locale)}
-            icon={icon}
-            iconTint={glyph}
+            category={category}
             isSelected={category === value}
             onPress={() => onChange(category)}
           />
-        );
-      })}
-    </ChipGroup>
+        ))}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

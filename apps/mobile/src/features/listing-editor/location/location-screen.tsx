@@ -1,5 +1,5 @@
 import { MAX_ADDRESS_LENGTH } from '@takeout/domain/listing/listing-input';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -30,6 +30,7 @@ export function LocationScreen(): ReactNode {
   const { searchAddress, isSearching, searchedAddress, failure } = useAddressSearch(form, () =>
     scrollRef.current?.scrollToEnd(),
   );
+  const [isAddressTyped, setIsAddressTyped] = useState(false);
   const hasAddress = Boolean(address?.trim());
   const isSearchNext = hasAddress && lat === null && (address !== searchedAddress || isSearching);
 
@@ -81,9 +82,12 @@ export function LocationScreen(): ReactNode {
         maxLength={MAX_ADDRESS_LENGTH}
         autoComplete="street-address"
         returnKeyType="search"
+        onChangeText={() => setIsAddressTyped(true)}
         onSubmitEditing={searchAction.onPress}
       />
-      {hasAddress && !isSearchNext && <Button variant="secondary" {...searchAction} />}
+      {hasAddress && isAddressTyped && !isSearchNext && (
+        <Button variant="secondary" {...searchAction} />
+      )}
       {failure && address === searchedAddress && (
         <Banner tone="warning" message={t(`location.${failure}`)} />
       )}
