@@ -59,10 +59,14 @@ export async function captureScene(
   };
 
   const errors: unknown[] = app.errors;
+  // The app can miss a change of colour scheme while it renders, so it starts in the first one.
+  await app.page.emulateMedia({ colorScheme: device.variants[0]?.colorScheme });
   await playScene(scene, context).catch((error: unknown) => errors.push(error));
   const images = new Map<string, Buffer>();
   for (const { name, colorScheme } of device.variants) {
     await app.page.emulateMedia({ colorScheme });
+    // Chromium reports the change with its next frame.
+    await app.page.evaluate(() => new Promise(requestAnimationFrame));
     await waitUntilIdle(app);
     images.set(name, await app.page.screenshot({ animations: 'disabled' }));
   }
