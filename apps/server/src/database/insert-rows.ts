@@ -1,4 +1,4 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Queryable } from './database';
 import type { Tables } from './tables';
 
@@ -7,25 +7,30 @@ function toSnakeCase(name: string): string {
 }
 
 /**
- * Inserts rows that all have the same keys. They travel as one JSON parameter, which is faster
- * than VALUES and is not subject to the limit of 65,535 parameters.
+ * An expression that yields `rows`, which all have the same keys, with the row type of `table`. They
+ * travel as one JSON parameter, which is faster than VALUES and has no limit of 65,535 parameters.
  */
-export async function insertRows<Table extends keyof Tables, Row extends Insertable<Tables[Table]>>(
-  database: Queryable,
-  table: Table,
+export function toRecordSet<Row extends object>(
+  table: keyof Tables,
   rows: Row[],
-): Promise<void> {
-  if (!rows[0]) return;
-  const keys = Object.keys(rows[0]).map((key) => ({ key, column: toSnakeCase(key) }));
+): RawBuilder<unknown> {
+  const keys = Object.keys(rows[0] ?? {}).map((key) => ({ key, column: toSnakeCase(key) }));
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
     for (const { key, column } of keys) record[column] = row[key as keyof Row];
     return record;
   });
-  const columns = sql.join(keys.map(({ key }) => sql.ref(key)));
+  return sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+export async function insertRows<Table extends keyof Tables>(
+  database: Queryable,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = sql.join(Object.keys(rows[0]).map((key) => sql.ref(key)));
   await sql`
-    INSERT INTO ${sql.table(table)} (${columns})
-    SELECT ${columns}
-    FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})
+    INSERT INTO ${sql.table(table)} (${columns}) SELECT ${columns} FROM ${toRecordSet(table, rows)}
   `.execute(database);
 }

@@ -5,9 +5,16 @@ import { listSummaryPeriods } from '@takeout/domain/nearby/summary-periods';
 import type { Queryable } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import type { Tables } from '../../database/tables';
+import { replaceChildRows } from '../listings/replace-child-rows';
 import { formatSpherePoint } from './unit-sphere';
 
 const UNBOUNDED_RANGE = '(,)';
+
+interface SearchEntries {
+  rows: Tables['searchRows'][];
+  summaries: Tables['searchSummaries'][];
+  texts: Tables['searchTexts'][];
+}
 
 function toTableRow(listing: Listing, row: SearchRow): Tables['searchRows'] {
   const { visibleRange } = row;
@@ -50,21 +57,25 @@ function toTextRow(listing: Listing): Tables['searchTexts'] {
   return { listingId: listing.id, searchableText, terms: listIndexTerms(searchableText) };
 }
 
-/** Derives everything that `GET /listings` reads. A listing that it cannot return gets no entries. */
+/** Derives everything that `GET /listings` reads. A listing that it cannot return has no entries. */
+function getSearchEntries(listing: Listing, now: Date): SearchEntries {
+  const rows = listSearchRows(listing, now).map((row) => toTableRow(listing, row));
+  if (rows.length === 0) return { rows, summaries: [], texts: [] };
+  return { rows, summaries: listSummaryRows(listing, now), texts: [toTextRow(listing)] };
+}
+
 export async function insertSearchEntries(
   transaction: Queryable,
-  listings: Listing[],
+  newListings: Listing[],
   now: Date,
 ): Promise<void> {
-  const rows = listings.flatMap((listing) =>
-    listSearchRows(listing, now).map((row) => toTableRow(listing, row)),
-  );
-  const searchableIds = new Set(rows.map(({ listingId }) => listingId));
-  const searchableListings = listings.filter(({ id }) => searchableIds.has(id));
-  const summaryRows = searchableListings.flatMap((listing) => listSummaryRows(listing, now));
+  const entries = newListings.map((listing) => getSearchEntries(listing, now));
+  const rows = entries.flatMap((entry) => entry.rows);
+  const summaries = entries.flatMap((entry) => entry.summaries);
+  const texts = entries.flatMap((entry) => entry.texts);
   await insertRows(transaction, 'searchRows', rows);
-  await insertRows(transaction, 'searchSummaries', summaryRows);
-  await insertRows(transaction, 'searchTexts', searchableListings.map(toTextRow));
+  await insertRows(transaction, 'searchSummaries', summaries);
+  await insertRows(transaction, 'searchTexts', texts);
 }
 
 /** The caller holds the lock of `listing`. */
@@ -73,8 +84,8 @@ export async function rewriteSearchEntries(
   listing: Listing,
   now: Date,
 ): Promise<void> {
-  for (const table of ['searchRows', 'searchSummaries', 'searchTexts'] as const) {
-    await transaction.deleteFrom(table).where('listingId', '=', listing.id).execute();
-  }
-  await insertSearchEntries(transaction, [listing], now);
+  const { rows, summaries, texts } = getSearchEntries(listing, now);
+  await replaceChildRows(transaction, 'searchRows', listing.id, rows);
+  await replaceChildRows(transaction, 'searchSummaries', listing.id, summaries);
+  await replaceChildRows(transaction, 'searchTexts', listing.id, texts);
 }
