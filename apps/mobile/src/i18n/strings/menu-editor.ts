@@ -50,7 +50,7 @@ export const menuEditorStrings = defineStrings({
     menu: {
       title: 'メニュー',
       emptyTitle: 'メニューを登録しましょう',
-      emptyMessage: '1品あれば公開できます。メモなどに書いたメニューは、まとめて貼り付けられます。',
+      emptyMessage: '1品あれば公開できます。メモからまとめて貼り付けることもできます。',
       itemCount_one: '{{count}}品',
       itemCount_other: '{{count}}品',
       limit: 'メニューは{{limit, number}}品までです。',
