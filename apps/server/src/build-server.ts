@@ -12,6 +12,7 @@ import { placesRoutes } from './features/places/places-routes';
 import { webPagesRoutes } from './features/web-pages/web-pages-routes';
 import { addAuthentication } from './http/authentication';
 import { handleError, handleNotFound } from './http/error-handler';
+import { addJsonBodyParser } from './http/json-body';
 import { RequestLogController, type LoggerOptions } from './http/logging';
 import { addOpenApi } from './http/openapi';
 import { addRateLimit } from './http/rate-limit';
@@ -36,6 +37,7 @@ const authenticatedRoutes: RoutePlugin = async (scope, dependencies) => {
 const allRoutes: RoutePlugin = async (scope, dependencies) => {
   await addRateLimit(scope, dependencies.config.rateLimitPerMinute);
   await addOpenApi(scope);
+  addJsonBodyParser(scope);
   scope.register(healthRoutes, dependencies);
   scope.register(authRoutes, dependencies);
   scope.register(webPagesRoutes, dependencies);

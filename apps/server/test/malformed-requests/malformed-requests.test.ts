@@ -21,12 +21,12 @@ async function setUpValidRequest(route: RouteOptions) {
 }
 
 describe.each(routes)('$method $url', (route) => {
-  it('finds no invalid field in the request from which the malformed ones derive', async () => {
+  it('accepts the input from which the malformed requests derive', async () => {
     const { owner, parts } = await setUpValidRequest(route);
 
     const response = await owner.sendRequest(toInjectOptions(route, parts));
 
-    expect(response.body).not.toContain('Invalid fields');
+    expect(response.body).not.toContain('invalid_input');
   });
 
   it('answers no malformed request with a server error', async () => {
