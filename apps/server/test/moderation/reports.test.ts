@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildShop } from '@takeout/domain/test/factories';
 import { DAY_MS } from '@takeout/domain/time/japan-time';
 import { expect, it } from 'vitest';
+import { MAX_REPORTS_PER_HOUR } from '../../src/features/moderation/report-routes';
 import { runAdminCommand } from '../support/run-admin-command';
 import { setUpListings } from '../support/set-up-listings';
 
@@ -56,4 +57,23 @@ it('refuses a report of a hidden listing', async () => {
   const response = await guest.put(REPORT_URL, { reason: 'other' });
 
   expect(response.json().error.code).toBe('listing_not_found');
+});
+
+it.each([
+  ['the same IP', '192.0.2.1', 429],
+  ['another IP', '192.0.2.2', 204],
+])('after 30 reports answers one from %s (%s) with %i', async (_, ip, expectedStatus) => {
+  const { guest } = await setUpListings(shop);
+  const sendReport = (remoteAddress) =>
+    guest.sendRequest({
+      method: 'PUT',
+      url: `/listings/${shop.id}/reports/${randomUUID()}`,
+      payload: { reason: 'other' },
+      remoteAddress,
+    });
+  for (let index = 0; index < MAX_REPORTS_PER_HOUR; index++) await sendReport('192.0.2.1');
+
+  const response = await sendReport(ip);
+
+  expect(response.statusCode).toBe(expectedStatus);
 });
