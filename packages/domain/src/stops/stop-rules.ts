@@ -31,15 +31,16 @@ export function getStopError(
   stop: ScheduleStop,
   now: Date,
 ): ApiError | null {
+  const today = getJapanDate(now);
   const previous = stops.find((other) => other.id === stop.id);
   // An existing stop may be corrected after it has ended, and a retried request must succeed.
-  if (!previous && hasStopEnded(stop, now))
-    return createInvalidInputError({ end: 'already_ended' });
-  if (previous && !hasSameTimes(previous, stop) && stop.date < getJapanDate(now)) {
-    return createInvalidInputError({ end: 'already_ended' });
-  }
-  if (stop.date > addDays(getJapanDate(now), MAX_STOP_DAYS_AHEAD))
+  const isInPast = previous
+    ? stop.date < today && !hasSameTimes(previous, stop)
+    : hasStopEnded(stop, now);
+  if (isInPast) return createInvalidInputError({ end: 'already_ended' });
+  if (stop.date > addDays(today, MAX_STOP_DAYS_AHEAD)) {
     return createInvalidInputError({ date: 'too_far_ahead' });
+  }
 
   const overlappingStop = findOverlappingStop(stops, stop);
   if (overlappingStop) {
@@ -51,11 +52,12 @@ export function getStopError(
     );
   }
 
-  const otherFutureStops = stops.filter((other) => other !== previous && !hasStopEnded(other, now));
+  // Today's ended stops count, because any stop can be moved to an earlier time of today.
+  const otherFutureStops = stops.filter((other) => other !== previous && other.date >= today);
   if (otherFutureStops.length >= MAX_FUTURE_STOP_COUNT) {
     return new ApiError(
       'limit_reached',
-      `A listing holds at most ${MAX_FUTURE_STOP_COUNT} future stops`,
+      `A listing holds at most ${MAX_FUTURE_STOP_COUNT} stops from today on`,
       { fields: { stops: 'too_many' } },
     );
   }

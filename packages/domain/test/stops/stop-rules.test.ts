@@ -27,8 +27,13 @@ describe('getStopError', () => {
     );
   });
 
-  it('allows touching stops', () => {
-    expect(getStopError([lunchStop], buildStop({ start: '14:00', end: '17:00' }), NOON)).toBeNull();
+  it.each([
+    { start: '12:00', end: '14:00' },
+    { start: '17:00', end: '20:00' },
+  ])('allows a stop from $start to $end beside one from 14:00 to 17:00', (times) => {
+    const afternoonStop = buildStop({ start: '14:00', end: '17:00' });
+
+    expect(getStopError([afternoonStop], buildStop(times), NOON)).toBeNull();
   });
 
   it('allows a stop over a cancelled one', () => {
@@ -72,12 +77,16 @@ describe('getStopError', () => {
     );
   });
 
-  it('refuses a stop beyond the limit of future stops', () => {
+  it.each([
+    ['tomorrow', { date: addDays(TODAY, 1) }, 'limit_reached'],
+    ['earlier today', { start: '08:00', end: '09:00' }, 'limit_reached'],
+    ['yesterday', { date: addDays(TODAY, -1) }, undefined],
+  ])('gives a stop after 1,000 of %s (%j) the error %s', (_, times, expectedCode) => {
     const stops = Array.from({ length: MAX_FUTURE_STOP_COUNT }, () =>
-      buildStop({ isCancelled: true }),
+      buildStop({ ...times, isCancelled: true }),
     );
 
-    expect(getStopError(stops, buildStop(), NOON)?.code).toBe('limit_reached');
+    expect(getStopError(stops, buildStop(), NOON)?.code).toBe(expectedCode);
   });
 });
 
