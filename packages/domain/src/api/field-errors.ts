@@ -28,27 +28,19 @@ export type FieldErrorCode = z.infer<typeof fieldErrorCodeSchema>;
 /** Keys are dotted paths such as "name" or "hours.1.0.close". */
 export type FieldErrors = Record<string, FieldErrorCode>;
 
-export function hasFieldErrors(errors: FieldErrors): boolean {
-  return Object.keys(errors).length > 0;
-}
-
 /** Maps one of zod's own messages, such as a type mismatch, to "invalid". */
 export function toFieldErrorCode(message: string | undefined): FieldErrorCode {
-  return fieldErrorCodeSchema.catch('invalid').parse(message);
+  return fieldErrorCodeSchema.safeParse(message).data ?? 'invalid';
 }
 
 /** Keeps the first issue of each field. An issue of the whole value has the key "body". */
 export function getFieldErrors(error: z.ZodError): FieldErrors {
   const errors = new Map<string, FieldErrorCode>();
   for (const issue of error.issues) {
-    const paths =
-      issue.code === 'unrecognized_keys'
-        ? issue.keys.map((key) => [...issue.path, key])
-        : [issue.path];
-    for (const path of paths) {
-      const field = path.join('.') || 'body';
-      if (!errors.has(field)) errors.set(field, toFieldErrorCode(issue.message));
-    }
+    // One unknown key is named, because a body can hold tens of thousands.
+    const path = issue.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue.path;
+    const field = path.join('.') || 'body';
+    if (!errors.has(field)) errors.set(field, toFieldErrorCode(issue.message));
   }
   return Object.fromEntries(errors);
 }

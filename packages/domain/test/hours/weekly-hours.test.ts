@@ -57,6 +57,12 @@ describe('weeklyHoursInputSchema', () => {
     },
   );
 
+  it('names only the first of several keys that are not days', () => {
+    expect(getSchemaErrors(weeklyHoursInputSchema, { mon: [], tue: [] })).toEqual({
+      mon: 'invalid',
+    });
+  });
+
   it('accepts hours exactly when no hour of the week is covered twice', () => {
     fc.assert(
       fc.property(uncheckedHoursArbitrary, (hours) => {
