@@ -25,6 +25,15 @@ it('changes no field but the display name', async () => {
   expect(response.json()).toEqual({ ...diner.user, displayName: 'Aki' });
 });
 
+it("leaves another user's display name unchanged", async () => {
+  const { signIn } = await setUpTestServer();
+  const [diner, otherDiner] = [await signIn(), await signIn()];
+
+  await diner.patch('/me', { displayName: 'Aki' });
+
+  expect((await otherDiner.get('/me')).json()).toEqual(otherDiner.user);
+});
+
 it('refuses a display name of 61 characters', async () => {
   const diner = await (await setUpTestServer()).signIn();
 

@@ -53,6 +53,16 @@ it.each([
   expect(response.statusCode).toBe(expectedStatus);
 });
 
+it('does not count the failures of one address against another behind the same IP', async () => {
+  const testServer = await setUpTestServer();
+  await failTenTimes(testServer, '192.0.2.1');
+  const options = { email: 'other@example.com', ip: '192.0.2.1' };
+
+  const response = await verifyCode(testServer, await receiveCode(testServer, options), options);
+
+  expect(response.statusCode).toBe(200);
+});
+
 it('refuses every IP after 30 failures for one address', async () => {
   const testServer = await setUpTestServer();
   for (const ip of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) await failTenTimes(testServer, ip);

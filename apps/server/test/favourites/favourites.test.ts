@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildShop } from '@takeout/domain/test/factories';
 import { expect, it } from 'vitest';
+import { runAdminCommand } from '../support/run-admin-command';
 import { setUpListings } from '../support/set-up-listings';
 import type { TestClient } from '../support/test-client';
 
@@ -39,12 +40,14 @@ it("does not list another user's favourites", async () => {
   expect(await listFavourites(await signIn())).toEqual([]);
 });
 
-it('removes a favourite', async () => {
-  const { diner, shop } = await setUpFavourite();
+it('removes only the favourite that is named', async () => {
+  const [removedShop, keptShop] = [buildShop(), buildShop()];
+  const diner = await (await setUpListings(removedShop, keptShop)).signIn();
+  for (const shop of [removedShop, keptShop]) await diner.put(`/favourites/${shop.id}`);
 
-  await diner.delete(`/favourites/${shop.id}`);
+  await diner.delete(`/favourites/${removedShop.id}`);
 
-  expect(await listFavourites(diner)).toEqual([]);
+  expect(await listFavourites(diner)).toMatchObject([{ id: keptShop.id }]);
 });
 
 it("accepts the removal of an absent favourite and keeps another user's", async () => {
@@ -60,6 +63,14 @@ it('discloses only the id of a favourite whose listing is hidden', async () => {
   const { diner, owner, shop } = await setUpFavourite();
 
   await owner.patch(`/listings/${shop.id}`, { status: 'hidden' });
+
+  expect(await listFavourites(diner)).toEqual([{ id: shop.id, isAvailable: false }]);
+});
+
+it('discloses only the id of a favourite whose listing is suspended', async () => {
+  const { diner, shop, ...testServer } = await setUpFavourite();
+
+  await runAdminCommand(testServer, 'suspend-listing', shop.id);
 
   expect(await listFavourites(diner)).toEqual([{ id: shop.id, isAvailable: false }]);
 });

@@ -35,6 +35,15 @@ it('revokes the sessions of a banned user', async () => {
   expect(response.statusCode).toBe(401);
 });
 
+it("keeps other users' sessions", async () => {
+  const testServer = await setUpListings();
+  const diner = await testServer.signIn();
+
+  await runAdminCommand(testServer, 'ban-user', testServer.owner.user.id);
+
+  expect((await diner.get('/me')).statusCode).toBe(200);
+});
+
 it('refuses the sign-in of a banned address', async () => {
   const testServer = await setUpBannedOwner();
 
