@@ -15,8 +15,12 @@ const BEARER_HEADER = /^Bearer (\S+)$/i;
 /** As a route's `schema.security`, refuses a guest before the body is read, and tells OpenAPI so. */
 export const SIGN_IN_REQUIRED = [{ bearerToken: [] }];
 
+function createMissingTokenError(): ApiError {
+  return new ApiError('unauthorized', 'This route requires an access token');
+}
+
 export function getUserId(request: FastifyRequest): string {
-  if (!request.userId) throw new ApiError('unauthorized', 'This route requires an access token');
+  if (!request.userId) throw createMissingTokenError();
   return request.userId;
 }
 
@@ -26,7 +30,7 @@ export function addAuthentication(scope: FastifyInstance, { database, clock }: D
   scope.addHook('preParsing', async (request) => {
     const { authorization } = request.headers;
     if (authorization === undefined) {
-      if (request.routeOptions.schema?.security) getUserId(request);
+      if (request.routeOptions.schema?.security) throw createMissingTokenError();
       return;
     }
     const accessToken = BEARER_HEADER.exec(authorization)?.[1];

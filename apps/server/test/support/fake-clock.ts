@@ -13,5 +13,3 @@ export function createFakeClock(startTime: Date = NOON) {
     },
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

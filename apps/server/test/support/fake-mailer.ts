@@ -26,5 +26,3 @@ export function createFakeMailer() {
   };
   return mailer;
 }
-
-export type FakeMailer = ReturnType<typeof createFakeMailer>;

@@ -20,7 +20,7 @@ export interface TestServerOptions {
   logger?: LoggerOptions;
 }
 
-export function buildTestConfig(overrides: Partial<Config> = {}): Config {
+function buildTestConfig(overrides: Partial<Config> = {}): Config {
   return {
     ...loadDevConfig(),
     publicUrl: 'https://takeout.example',

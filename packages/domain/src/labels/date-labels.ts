@@ -33,7 +33,7 @@ export function formatMonth(date: string, locale: Locale): string {
 }
 
 /** "12 Jan" or "1月12日". */
-export function formatMonthDay(date: string, locale: Locale): string {
+function formatMonthDay(date: string, locale: Locale): string {
   const [month, day] = [formatMonth(date, locale), getDayOfMonth(date)];
   return locale === 'ja' ? `${month}${day}日` : `${day} ${month}`;
 }

@@ -47,7 +47,6 @@ export const listingDetailSchema = listingSummarySchema.extend({
 });
 
 export type ListingType = z.infer<typeof listingTypeSchema>;
-export type ListingStatus = z.infer<typeof listingStatusSchema>;
 export type MenuItemPreview = z.infer<typeof menuItemPreviewSchema>;
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 export type ListingDetail = z.infer<typeof listingDetailSchema>;

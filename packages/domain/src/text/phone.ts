@@ -5,7 +5,7 @@ import { createTextSchema } from './text-schemas';
 const MAX_TYPED_PHONE_LENGTH = 40;
 
 /** Returns the national form with hyphens, or null when `text` is not a Japanese phone number. */
-export function parsePhone(text: string): string | null {
+function parsePhone(text: string): string | null {
   const phone = parsePhoneNumberFromString(text.normalize('NFKC').trim(), {
     defaultCountry: 'JP',
     extract: false,
