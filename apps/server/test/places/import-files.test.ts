@@ -32,7 +32,7 @@ describe('an import file', () => {
       'title rows': `飲食店一覧,,,\n令和8年7月現在\n${CLEAN_FILE}`,
       'blank rows': `\n,,,\n${HEADER}\n\n,,,\n${ROW}\n,,,\n`,
       'empty columns': `,${HEADER},,\n,${ROW},,`,
-      'quoted and padded cells': `"名称", 住所 ,緯度,経度\n"燕楽　", 東京 , 35.68 ,"139.76"`,
+      'quoted and padded cells': `"名称", 住所 ,緯度,経度\n"燕楽\u3000", 東京 , 35.68 ,"139.76"`,
       'other header names': `店名,所在地_連結表記,Latitude,Longitude\n${ROW}`,
       'scientific notation': `${HEADER}\n燕楽,東京,3.568E+01,1.3976E+02`,
       'full-width digits': `${HEADER}\n燕楽,東京,３５．６８,１３９．７６`,
