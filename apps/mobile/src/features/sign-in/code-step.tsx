@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field-error';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/typography';
 import { CodeInput } from './code-input';
 import { CodeActions } from './code-actions';
 import type { PendingSignIn } from './pending-sign-in';
@@ -24,7 +25,11 @@ interface CodeStepProps {
 
 /** A component given to `Trans` keeps its own children, so the address is never parsed as markup. */
 function EmailAddress({ email }: { email: string }): ReactNode {
-  return <Text isBold>{email}</Text>;
+  return (
+    <Text isBold maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {email}
+    </Text>
+  );
 }
 
 export function CodeStep(props: CodeStepProps): ReactNode {
@@ -52,8 +57,9 @@ export function CodeStep(props: CodeStepProps): ReactNode {
 
   return (
     <>
+      {/* Capped, so that large text does not push the code boxes under the keyboard. */}
       <View style={styles.instructions}>
-        <Text color="secondaryText">
+        <Text color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           <Trans
             t={t}
             i18nKey="codeSentTo"
@@ -61,7 +67,9 @@ export function CodeStep(props: CodeStepProps): ReactNode {
           />
         </Text>
         {intent?.kind === 'favourite' && (
-          <Text color="secondaryText">{t('thenFavourite', { name: intent.listing.name })}</Text>
+          <Text color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {t('thenFavourite', { name: intent.listing.name })}
+          </Text>
         )}
       </View>
       <View style={styles.entry}>

@@ -52,7 +52,7 @@ export const signInStrings = defineStrings({
     privacy: 'プライバシーポリシー',
     codeTitle: 'メールをご確認ください',
     codeSentTo: '<email/> に届いたコードを入力してください。',
-    thenFavourite: '入力すると「{{name}}」がお気に入りに入ります。',
+    thenFavourite: '続けて「{{name}}」を保存します。',
     codeLabel: '6桁の確認コード',
     resendIn: '再送信まで{{seconds, number}}秒',
     resend: 'コードを再送信',
