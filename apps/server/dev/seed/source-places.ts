@@ -1,22 +1,15 @@
-import { createReadStream } from 'node:fs';
-import { createGunzip } from 'node:zlib';
-import { isInJapan } from '@takeout/domain/geo/coordinates';
-import { parse } from 'csv-parse';
+import { ImportReport } from '../../src/features/places/import/import-report';
+import { PLACE_FORMAT } from '../../src/features/places/import/place-format';
+import { readRecords } from '../../src/features/places/import/read-records';
 import type { SourcePlace } from './synthetic-listings';
 
+/** Reads a UTF-8 file as `import-places` does, without its invalid and duplicate rows. */
 export async function readSourcePlaces(filePath: string): Promise<SourcePlace[]> {
+  const file = { filePath, encoding: 'utf-8', delimiter: ',' };
+  const silentReport = new ImportReport(() => undefined);
   const places: SourcePlace[] = [];
-  const rows = createReadStream(filePath)
-    .pipe(createGunzip())
-    .pipe(parse({ bom: true, columns: true }));
-  for await (const row of rows) {
-    const place = {
-      name: row['名称'],
-      address: row['住所'],
-      lat: Number(row['緯度']),
-      lng: Number(row['経度']),
-    };
-    if (isInJapan(place)) places.push(place);
+  for await (const { name, address, lat, lng } of readRecords(file, PLACE_FORMAT, silentReport)) {
+    places.push({ name, address: address || null, lat, lng });
   }
   return places;
 }
