@@ -13,8 +13,9 @@ export async function readPictureSet(photoDirectory: string): Promise<PictureSet
   const fileNames = (await readdir(photoDirectory))
     .filter((name) => /\.(jpe?g|png|webp)$/i.test(name))
     .sort();
-  if (fileNames.length === 0)
+  if (fileNames.length === 0) {
     throw new Error(`--photo-directory holds no JPEG, PNG or WebP file: ${photoDirectory}`);
+  }
   const pictureSet: PictureSet = new Map();
   for (const fileName of fileNames) {
     const category = CATEGORIES.find((name) => fileName.startsWith(`${name}-`)) ?? 'other';

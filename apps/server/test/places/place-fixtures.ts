@@ -11,7 +11,7 @@ export const HIROSHIMA = { lat: 34.398, lng: 132.475 };
 
 export const TOWNS_FILE = path.join(import.meta.dirname, 'towns.csv');
 
-export const PLACES_HEADER = '名称,名称_カナ,住所,緯度,経度';
+const PLACES_HEADER = '名称,名称_カナ,住所,緯度,経度';
 
 /** Writes a file that is removed when the current test finishes. */
 export async function writeTemporaryFile(fileName: string, content: string | Uint8Array) {

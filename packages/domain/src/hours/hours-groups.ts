@@ -32,9 +32,11 @@ export function groupEqualDays(hours: WeeklyHours): HoursGroup[] {
   for (const dayOfWeek of DAYS_OF_WEEK_MONDAY_FIRST) {
     const intervals = getDayIntervals(hours, dayOfWeek);
     const lastGroup = groups.at(-1);
-    if (lastGroup && areIntervalsEqual(lastGroup.intervals, intervals))
+    if (lastGroup && areIntervalsEqual(lastGroup.intervals, intervals)) {
       lastGroup.days.push(dayOfWeek);
-    else groups.push({ days: [dayOfWeek], intervals });
+    } else {
+      groups.push({ days: [dayOfWeek], intervals });
+    }
   }
   return groups;
 }

@@ -38,8 +38,9 @@ function checkPosition(
   context: z.RefinementCtx,
 ): void {
   if (typeof lat === 'number' && typeof lng === 'number') {
-    if (!isInJapan({ lat, lng }))
+    if (!isInJapan({ lat, lng })) {
       context.addIssue({ code: 'custom', path: ['lat'], message: 'outside_japan' });
+    }
   } else if (lat !== lng) {
     const missingField = typeof lat === 'number' || lng === undefined ? 'lng' : 'lat';
     context.addIssue({ code: 'custom', path: [missingField], message: 'required' });

@@ -32,11 +32,8 @@ export function getMatchingDistance(
 ): number | null {
   if (filters.type && listing.type !== filters.type) return null;
   if (filters.ecoBox && !listing.ecoBox) return null;
-  if (
-    filters.categories.length > 0 &&
-    !filters.categories.some((category) => category === listing.category)
-  )
-    return null;
+  const isCategorySelected = filters.categories.some((category) => category === listing.category);
+  if (filters.categories.length > 0 && !isCategorySelected) return null;
   const position = getListingPosition(listing, now);
   if (!position) return null;
   const distanceMeters = getDistanceMeters(filters, position);

@@ -28,8 +28,9 @@ function findNextOpening(shop: ShopCalendar, from: Date): Date | null {
 
 /** Follows touching intervals, such as 18:00–24:00 and 00:00–02:00, to the real closing time. */
 function getActiveStatus(shop: ShopCalendar, activeRange: OpeningRange, now: Date): OpenStatus {
-  if (activeRange.end.getTime() - now.getTime() > DAY_MS)
+  if (activeRange.end.getTime() - now.getTime() > DAY_MS) {
     return { kind: 'open', closesAt: null, reopensAt: null };
+  }
   const followingRange = findActiveOpeningRange(shop, activeRange.end);
   if (followingRange) return getActiveStatus(shop, followingRange, now);
   const laterRange = listOpeningRanges(shop, getJapanDate(now)).find(

@@ -16,6 +16,12 @@ export interface CsvRow {
   lineNumber: number;
 }
 
+/** What csv-parse yields with its `info` option. */
+interface ParsedRecord {
+  record: string[];
+  info: Info;
+}
+
 const MAX_ROW_BYTE_COUNT = 1_000_000;
 
 export const ENCODING_HINT =
@@ -52,10 +58,7 @@ export async function* readCsvRows(file: CsvFile): AsyncGenerator<CsvRow> {
     const decompressors = filePath.endsWith('.gz') ? [createGunzip()] : [];
     // A failure of any stage destroys the parser, which the loop then throws.
     pipeline([createReadStream(filePath), ...decompressors, decoder, parser], () => undefined);
-    for await (const { record, info } of parser as AsyncIterable<{
-      record: string[];
-      info: Info;
-    }>) {
+    for await (const { record, info } of parser as AsyncIterable<ParsedRecord>) {
       const cells = record.map((cell) => cell.trim());
       if (cells.some((cell) => cell !== '')) yield { cells, lineNumber: info.lines };
     }

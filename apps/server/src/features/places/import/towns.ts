@@ -85,7 +85,8 @@ export async function* toTowns(records: AsyncIterable<TownRecord>): AsyncGenerat
   }
 
   for (const [fullName, { town, positions }] of parents) {
-    if (!listedNames.has(fullName))
+    if (!listedNames.has(fullName)) {
       yield { ...town, ...getMeanPosition(positions), isDerived: true };
+    }
   }
 }

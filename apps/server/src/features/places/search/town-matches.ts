@@ -23,9 +23,11 @@ export async function findTownMatches(
     .selectFrom('townKeys')
     .select(['key', 'townId', 'isSubdivision', 'lat', 'lng'])
     .$if(areaNames.length > 0, (query) => query.where(sql<boolean>`city ^@ ANY(${areaNames})`));
-  const isCompleted = areaNames.length > 0 || !SHORT_KEY.test(term.key);
+  const isPrefixSearch = areaNames.length > 0 || !SHORT_KEY.test(term.key);
   const matchingKeys = keysInAreas
-    .where(isCompleted ? createPrefixCondition('key', term.key) : sql<boolean>`key = ${term.key}`)
+    .where(
+      isPrefixSearch ? createPrefixCondition('key', term.key) : sql<boolean>`key = ${term.key}`,
+    )
     .unionAll(keysInAreas.where(sql<boolean>`key = ANY(${term.prefixKeys})`));
   const bestKeys = database
     .selectFrom(matchingKeys.as('matchingKeys'))
