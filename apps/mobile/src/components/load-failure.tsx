@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../state/connectivity';
 import { EmptyState } from '../ui/empty-state';
+import { useLoadFailure } from './use-load-failure';
 
 interface LoadFailureProps {
   onRetry: () => void;
+  isRetrying?: boolean;
   isInline?: boolean;
 }
 
 /** Replaces content that failed to load and has no cached copy. */
-export function LoadFailure({ onRetry, isInline }: LoadFailureProps): ReactNode {
-  const { t } = useTranslation(['common', 'errors']);
-  const isOffline = useIsOffline();
+export function LoadFailure({ onRetry, isRetrying, isInline }: LoadFailureProps): ReactNode {
+  const { t } = useTranslation();
+  const failure = useLoadFailure();
   return (
     <EmptyState
-      illustration={isOffline ? 'offline' : 'warning'}
-      title={t(isOffline ? 'offline' : 'loadFailed')}
-      message={t(isOffline ? 'errors:connection' : 'errors:api.internal_error')}
-      action={{ label: t('retry'), onPress: onRetry }}
+      {...failure}
+      action={{ label: t('retry'), onPress: onRetry, isBusy: isRetrying }}
       isInline={isInline}
     />
   );

@@ -11,6 +11,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme/theme-provider';
 import { RADII, SPACING } from './theme/tokens';
+import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   neutral: { foreground: 'secondaryText', background: 'fill', icon: 'info' },
@@ -33,12 +34,13 @@ export function Banner({ message, tone = 'neutral', icon, action, style }: Banne
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { foreground, background, icon: defaultIcon } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View
         accessible
         role="alert"
-        aria-live="polite"
+        aria-live={tone === 'error' ? 'off' : 'polite'}
         style={[styles.notice, { flexBasis: MIN_NOTICE_WIDTH * fontScale }]}
       >
         <Icon name={icon ?? defaultIcon} size={20} color={foreground} />

@@ -1,14 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { SPACING } from './theme/tokens';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) return null;
   return (

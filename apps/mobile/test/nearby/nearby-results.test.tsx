@@ -9,6 +9,7 @@ import {
 } from '@takeout/domain/test/factories';
 import { parseJapanTime } from '@takeout/domain/time/japan-time';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { buildShopAt, getRows, waitForRowNames } from '../support/listing-rows';
 import { pressButton } from '../support/press-button';
 import { actAsync, renderApp } from '../support/render-app';
@@ -135,6 +136,37 @@ describe('search', () => {
     await searchFor('fish & <chips>');
 
     expect(await screen.findByText('No “fish & <chips>” within 3 km')).toBeOnTheScreen();
+  });
+
+  it('finds nothing for text that is too long to send', async () => {
+    await renderApp({ listings });
+
+    await searchFor('x'.repeat(201));
+
+    expect(await screen.findByText(/^No “x+” within 3 km$/)).toBeOnTheScreen();
+  });
+
+  it('closes on the back action of Android only', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ listings });
+    await pressButton('Search for a dish or shop');
+    const handleBack = addListener.mock.lastCall[1];
+
+    await actAsync(handleBack);
+
+    expect(screen.queryAllByLabelText('Close search')).toHaveLength(
+      Platform.OS === 'android' ? 0 : 1,
+    );
+  });
+
+  it('dismisses the keyboard when a row opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderApp({ listings });
+    await pressButton('Search for a dish or shop');
+
+    await pressButton(/^Shop 200/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('restores the whole list when it is closed', async () => {

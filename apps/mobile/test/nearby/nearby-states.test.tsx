@@ -1,3 +1,6 @@
+import { DEFAULT_PAGE_SIZE } from '@takeout/domain/nearby/nearby-query';
+import { buildDailyHours, TODAY } from '@takeout/domain/test/factories';
+import { parseJapanTime } from '@takeout/domain/time/japan-time';
 import { screen } from '@testing-library/react-native';
 import { buildShopAt, waitForRowNames } from '../support/listing-rows';
 import { pressButton } from '../support/press-button';
@@ -87,6 +90,22 @@ describe('an empty result', () => {
     await waitForRowNames(['Shop 100']);
   });
 
+  it('is not reported while the server has another page', async () => {
+    const lunchHours = buildDailyHours(['11:00', '14:00']);
+    const lunchShops = Array.from({ length: DEFAULT_PAGE_SIZE }, (_, index) =>
+      buildShopAt(100 + index, { hours: lunchHours }),
+    );
+    const app = await renderApp({ listings: [...lunchShops, buildShopAt(900)] });
+    await pressButton('Open now');
+    await screen.findByRole('button', { name: 'Show more' });
+    app.server.holdResponses('GET /listings');
+
+    await app.returnToForeground(parseJapanTime(`${TODAY} 14:00`));
+
+    await waitForRowNames([]);
+    expect(screen.queryByText(/No takeout/)).toBeNull();
+  });
+
   it('leads a signed-in user to the operator tools', async () => {
     await renderApp({ isSignedIn: true });
 
@@ -109,6 +128,12 @@ describe('a slow or failed request', () => {
 
     expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
     expect(screen.queryByText(/No takeout/)).toBeNull();
+  });
+
+  it('points to the connection when no response arrives although the OS is online', async () => {
+    await renderApp({ prepare: ({ server }) => server.setOffline(true) });
+
+    expect(await screen.findByText('Check your connection and try again.')).toBeOnTheScreen();
   });
 
   it('loads the list on Retry', async () => {

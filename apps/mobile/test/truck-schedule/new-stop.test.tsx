@@ -118,17 +118,14 @@ describe('quick entry', () => {
   });
 
   it.each([
-    { title: 'also reuses its times', pickedEnd: null, expectedTimes: ['11:00', '14:00'] },
-    {
-      title: 'keeps times that were picked',
-      pickedEnd: '22:00',
-      expectedTimes: ['17:00', '22:00'],
-    },
-  ])('reusing a location $title', async ({ pickedEnd, expectedTimes }) => {
+    { title: 'also reuses its times', pick: null, expectedTimes: ['11:00', '14:00'] },
+    { title: 'keeps a picked start', pick: ['Start', '18:00'], expectedTimes: ['18:00', '21:00'] },
+    { title: 'keeps a picked end', pick: ['End', '22:00'], expectedTimes: ['17:00', '22:00'] },
+  ])('reusing a location $title', async ({ pick, expectedTimes }) => {
     const dinnerStop = buildStop({ placeName: 'Ebisu Square', start: '17:00', end: '21:00' });
     const app = await openSchedule([buildStop(), dinnerStop]);
     await pressButton('Add stop');
-    if (pickedEnd) await pickValue('End', pickedEnd);
+    if (pick) await pickValue(...pick);
 
     await pressButton('Miyashita Park');
     await saveStop();

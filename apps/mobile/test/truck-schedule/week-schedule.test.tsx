@@ -48,6 +48,29 @@ describe('the week', () => {
   });
 });
 
+describe('when the past stops fail to load', () => {
+  function openFailingSchedule() {
+    return openSchedule([mondayStop], {
+      prepare: ({ server }) => server.failRequests('GET /listings/', 'internal_error', 1),
+    });
+  }
+
+  it('says so instead of calling the week empty', async () => {
+    await openFailingSchedule();
+
+    expect(await screen.findByText('Stops before today didn’t load.')).toBeVisible();
+    expect(screen.queryByText('No stops this week')).toBeNull();
+  });
+
+  it('loads them on Retry', async () => {
+    await openFailingSchedule();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Ebisu Square')).toBeVisible();
+  });
+});
+
 describe('"Copy to next week"', () => {
   it('shows the copies with both counts', async () => {
     const cancelledStop = buildStop({ date: '2027-01-13', isCancelled: true });

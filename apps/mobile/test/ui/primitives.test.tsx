@@ -3,9 +3,10 @@ import { listingFieldsSchema } from '@takeout/domain/listing/listing-input';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { I18nextProvider } from 'react-i18next';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { FakeSafeAreaProvider } from '../../dev/fake-safe-area-provider';
 import { createI18n } from '../../src/i18n/create-i18n';
+import { Banner } from '../../src/ui/banner';
 import { Button } from '../../src/ui/button';
 import { FormTextField } from '../../src/ui/form-text-field';
 import { Sheet } from '../../src/ui/sheet';
@@ -79,4 +80,10 @@ it('closes a sheet on the back action of Android', () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('announces an error banner to screen readers', () => {
+  renderInProviders(<Banner tone="error" message="Couldn’t save." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Couldn’t save.');
 });

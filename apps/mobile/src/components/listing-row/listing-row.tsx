@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import { getCategoryLabel } from '@takeout/domain/labels/category-labels';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
@@ -24,15 +24,12 @@ interface ListingRowProps {
   origin: Coordinates | null;
   /** "card" omits the divider, for use inside a card. */
   variant?: 'row' | 'card';
-  /** Called just before Listing detail opens, for example to close a sheet. */
-  onOpen?: () => void;
 }
 
 export const ListingRow = memo(function ListingRow({
   listing,
   origin,
   variant = 'row',
-  onOpen,
 }: ListingRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -45,7 +42,8 @@ export const ListingRow = memo(function ListingRow({
   );
 
   function openDetail(): void {
-    onOpen?.();
+    // The search field stays mounted, so its keyboard would otherwise cover the detail.
+    Keyboard.dismiss();
     navigation.navigate('ListingDetail', { listingId: listing.id });
   }
 

@@ -1,6 +1,6 @@
 import { formatDate } from '@takeout/domain/labels/date-labels';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import type { DateTimePickerProps } from '../../services/date-time-picker';
 import { useServices } from '../../services/services-context';
@@ -32,12 +32,18 @@ export function DateTimeField({
   const [isPicking, setIsPicking] = useState(false);
   const { mode, value } = pickerProps;
   const text = mode === 'date' ? formatDate(value, locale) : value;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
   return (
     <View style={styles.field}>
       <FieldLabel text={label} />
       <Pressable
         aria-label={`${label}, ${text}`}
-        onPress={() => setIsPicking(true)}
+        onPress={openPicker}
         style={[styles.button, isInvalid && styles.invalid]}
       >
         <Text isBold align="center">

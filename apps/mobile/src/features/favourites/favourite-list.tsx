@@ -1,5 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ESTIMATED_ROW_HEIGHT } from '../../components/listing-row/row-layout';
 import type { FavouriteEntry } from '../../state/favourites/favourite-entry';
@@ -13,10 +14,13 @@ interface FavouriteListProps {
 }
 
 export function FavouriteList({ entries, onRefresh }: FavouriteListProps): ReactNode {
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   const origin = useReferencePosition();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <LegendList
+      ref={listRef}
       testID="favourite-list"
       data={entries}
       extraData={origin}

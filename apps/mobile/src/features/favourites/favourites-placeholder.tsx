@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListingRowSkeleton } from '../../components/listing-row/listing-row-skeleton';
-import { useIsOffline } from '../../state/connectivity';
+import { LoadFailure } from '../../components/load-failure';
 import type { SyncResult } from '../../state/favourites/favourite-atoms';
 import { useSession } from '../../state/session/use-session';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,10 +18,9 @@ export function FavouritesPlaceholder({
   syncResult,
   onRetry,
 }: FavouritesPlaceholderProps): ReactNode {
-  const { t } = useTranslation(['favourites', 'common']);
+  const { t } = useTranslation('favourites');
   const navigation = useNavigation();
   const { user } = useSession();
-  const isOffline = useIsOffline();
   const retry = useMutation({ mutationFn: onRetry });
 
   if (!user) {
@@ -36,14 +35,7 @@ export function FavouritesPlaceholder({
   }
   if (syncResult === 'unknown') return <ListingRowSkeleton rowCount={3} />;
   if (syncResult === 'failed') {
-    return (
-      <EmptyState
-        illustration={isOffline ? 'offline' : 'warning'}
-        title={t('common:loadFailed')}
-        message={t(isOffline ? 'offlineMessage' : 'failureMessage')}
-        action={{ label: t('common:retry'), onPress: retry.mutate, isBusy: retry.isPending }}
-      />
-    );
+    return <LoadFailure onRetry={retry.mutate} isRetrying={retry.isPending} />;
   }
   return (
     <EmptyState

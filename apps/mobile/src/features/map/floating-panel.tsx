@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import Animated, {
   FadeIn,
   FadeInDown,
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { createStyles } from '../../ui/theme/create-styles';
 import { FLOATING_SHADOW, MOTION, RADII, SPACING } from '../../ui/theme/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const SLIDE = {
   entering: FadeInDown.duration(MOTION.enterMs),
@@ -38,11 +38,7 @@ export function FloatingPanel({
 }: FloatingPanelProps): ReactNode {
   const styles = useStyles();
   const animations = useReducedMotion() ? FADE : SLIDE;
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (isFocused) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement, isFocused]);
+  useAnnouncement(useIsFocused() ? announcement : undefined);
 
   return (
     <Animated.View {...animations} onAccessibilityEscape={onDismiss} style={styles.panel}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../state/connectivity';
+import { useLoadFailure } from '../../components/use-load-failure';
 import { useLocationActions } from '../../state/location/use-location-actions';
 import { useReferencePoint } from '../../state/location/use-reference-point';
 import { EmptyNotice } from './empty-notice';
@@ -11,11 +11,11 @@ import type { MapModel } from './use-map-model';
 
 /** Says why there are no pins. It makes way once the user has moved the map to look elsewhere. */
 export function MapNotice({ model }: { model: MapModel }): ReactNode {
-  const { t } = useTranslation(['map', 'place-search', 'common', 'errors']);
+  const { t } = useTranslation(['map', 'place-search', 'common']);
   const navigation = useNavigation();
   const referencePoint = useReferencePoint();
   const { openSettings } = useLocationActions();
-  const isOffline = useIsOffline();
+  const failure = useLoadFailure();
   const { areaSearch, results } = model;
 
   if (areaSearch.canSearchArea) return null;
@@ -37,9 +37,7 @@ export function MapNotice({ model }: { model: MapModel }): ReactNode {
   if (results.status === 'error') {
     return (
       <NoticeCard
-        illustration={isOffline ? 'offline' : 'warning'}
-        title={t('common:loadFailed')}
-        message={t(isOffline ? 'errors:connection' : 'errors:api.service_unavailable')}
+        {...failure}
         action={{ label: t('common:retry'), onPress: results.refresh, isBusy: results.isFetching }}
       />
     );

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
+import { useAndroidBack } from '../../ui/use-android-back';
 import type { PlacedListing } from './pin-groups';
 
 /** The ids of one pin or of a stack of pins, or all results. */
@@ -24,18 +23,8 @@ export function useMapSelection(results: PlacedListing[]): MapSelection {
   const [target, setTarget] = useState<SelectionTarget>([]);
   const isAll = target === 'all';
   const listings = isAll ? results : results.filter(({ id }) => target.includes(id));
-  const hasSelection = listings.length > 0;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !hasSelection) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setTarget([]);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasSelection]),
-  );
+  const clearSelection = (): void => setTarget([]);
+  useAndroidBack(listings.length > 0, clearSelection);
 
   return {
     listings,
@@ -43,6 +32,6 @@ export function useMapSelection(results: PlacedListing[]): MapSelection {
     singleListing: !isAll && listings.length === 1 ? listings[0] : undefined,
     position: isAll ? null : (listings[0] ?? null),
     select: setTarget,
-    clear: () => setTarget([]),
+    clear: clearSelection,
   };
 }

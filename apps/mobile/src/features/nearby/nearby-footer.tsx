@@ -37,9 +37,10 @@ export function NearbyFooter({ results, searchText }: NearbyFooterProps): ReactN
   const { t } = useTranslation('nearby');
   if (results.status === 'loading') return <ListingRowSkeleton />;
   if (results.status === 'error') return <LoadFailure isInline onRetry={results.refresh} />;
-  if (results.listings.length === 0) return <NoResults searchText={searchText} />;
   if (results.isLoadingMore) return <Spinner />;
-  if (!results.hasMore) return <EndOfList />;
+  if (!results.hasMore) {
+    return results.listings.length === 0 ? <NoResults searchText={searchText} /> : <EndOfList />;
+  }
   // Reaching the end during a refresh loads nothing, so the next page also has a button.
   return results.hasRefreshFailed ? null : (
     <Button variant="text" label={t('showMore')} onPress={results.loadMore} />

@@ -1,4 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import type { NearbyListing } from '@takeout/domain/nearby/nearby-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
@@ -41,6 +42,7 @@ function StickyFilterChips(): ReactNode {
 
 export function NearbyList({ searchText }: { searchText: string }): ReactNode {
   const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   const filters = useAtomValue(filtersAtom);
   const referencePoint = useReferencePoint();
   const origin = useReferencePosition();

@@ -6,6 +6,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SPACING } from '../../ui/theme/tokens';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useDebouncedValue } from '../../ui/use-debounced-value';
 import { LocationPrompt } from './location-prompt';
 import { NearbyHeader } from './nearby-header';
@@ -18,6 +19,7 @@ export function NearbyScreen(): ReactNode {
   const [typedText, setTypedText] = useState<string | null>(null);
   const searchText = useDebouncedValue(typedText?.trim() ?? '');
   const isSearchOpen = typedText !== null;
+  useAndroidBack(isSearchOpen, () => setTypedText(null));
 
   if (referencePoint.kind === 'unavailable') {
     return (

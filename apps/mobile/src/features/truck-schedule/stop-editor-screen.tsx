@@ -25,7 +25,7 @@ type StopEditorProps = RootStackParamList['StopEditor'] & { listing: ListingDeta
 
 function StopEditor({ listing, stopId, date }: StopEditorProps): ReactNode {
   const { t } = useTranslation(['truck-schedule', 'errors']);
-  const stops = useScheduleStops(listing);
+  const { stops } = useScheduleStops(listing);
   // Kept once found, so that the form stays on screen while it closes after a deletion.
   const [stop, setStop] = useState<ScheduleStop>();
   const savedStop = stops.find(({ id }) => id === stopId);

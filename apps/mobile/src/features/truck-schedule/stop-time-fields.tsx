@@ -70,7 +70,7 @@ export function StopTimeFields({ form, stops }: StopTimeFieldsProps): ReactNode 
             value={start}
             isInvalid={errors.start !== undefined}
             onChange={(newStart) =>
-              setStopTimes(form, {
+              chooseTimes({
                 start: newStart,
                 end: getEndForStart({ ...days[0], start, end }, newStart),
               })

@@ -11,8 +11,10 @@ import { SaveButton } from '../../components/operator/save-button';
 import { useLocale } from '../../i18n/use-locale';
 import { useNow } from '../../state/now';
 import { Button } from '../../ui/button';
+import { Spinner } from '../../ui/spinner';
 import { CopyResultBanner } from './copy-result-banner';
 import { DayStrip } from './day-strip';
+import { PastStopsBanner } from './past-stops-banner';
 import { getNextWeek, getPreviousWeek, hasActiveStopOn } from './schedule-weeks';
 import { getDefaultDate } from './stop-defaults';
 import { UnsavedStopBanner } from './unsaved-stop-banner';
@@ -28,7 +30,7 @@ export function WeekSchedule({ listing }: { listing: ListingDetail }): ReactNode
   const locale = useLocale();
   const now = useNow();
   const { today, weekStartDate, showDate } = useDisplayedWeek();
-  const stops = useScheduleStops(listing);
+  const { stops, pastStatus } = useScheduleStops(listing);
   const weekCopy = useWeekCopy(listing.id, showDate);
   const weekStops = listWeekStops(stops, weekStartDate);
   const previousWeek = getPreviousWeek(weekStartDate, stops, today);
@@ -36,6 +38,7 @@ export function WeekSchedule({ listing }: { listing: ListingDetail }): ReactNode
   // An empty week offers the week before it, which saves going back to copy.
   const sourceWeek = weekStops.length > 0 ? nextWeek && weekStartDate : previousWeek;
   const canCopy = sourceWeek !== null && listWeekStops(stops, sourceWeek).length > 0;
+  const isWeekLoaded = pastStatus === 'ready' || weekStartDate >= today;
 
   function showWeek(date: string): void {
     weekCopy.dismiss();
@@ -75,7 +78,11 @@ export function WeekSchedule({ listing }: { listing: ListingDetail }): ReactNode
         />
         <UnsavedStopBanner listingId={listing.id} />
         {weekCopy.result && <CopyResultBanner result={weekCopy.result} />}
-        <WeekStopList stops={weekStops} onSelect={({ id }) => openEditor({ stopId: id })} />
+        {pastStatus === 'error' && <PastStopsBanner />}
+        {(isWeekLoaded || weekStops.length > 0) && (
+          <WeekStopList stops={weekStops} onSelect={({ id }) => openEditor({ stopId: id })} />
+        )}
+        {!isWeekLoaded && pastStatus === 'loading' && <Spinner />}
       </View>
       {canCopy && (
         <SaveButton

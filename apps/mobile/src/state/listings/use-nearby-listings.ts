@@ -1,4 +1,6 @@
+import { searchTextParameterSchema } from '@takeout/domain/api/common-schemas';
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
+import type { NearbyPage } from '@takeout/domain/nearby/nearby-query';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useMemo } from 'react';
@@ -8,6 +10,8 @@ import { cacheResultPageAtom } from './result-cache';
 import { buildResultQuery, RESULTS_QUERY_KEY } from './result-query';
 import { useCurrentResults, type CurrentResults } from './use-current-results';
 import { useStablePosition } from './use-stable-position';
+
+const EMPTY_PAGE: NearbyPage = { items: [], nextCursor: null };
 
 export interface NearbyListings extends CurrentResults {
   /** The server has a next page, or has not answered yet. */
@@ -33,6 +37,8 @@ export function useNearbyListings(position: Coordinates | null, searchText = '')
       queryKey: [RESULTS_QUERY_KEY, 'nearby', query],
       queryFn: query
         ? async ({ pageParam: cursor, signal }) => {
+            // The API refuses overlong and unprintable text, which no listing can match.
+            if (!searchTextParameterSchema.safeParse(query.q).success) return EMPTY_PAGE;
             const page = await apiClient.listNearby({ ...query, cursor }, signal);
             cacheResultPage({ ...query, cursor }, page);
             return page;
