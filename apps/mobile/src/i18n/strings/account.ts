@@ -48,7 +48,7 @@ export const accountStrings = defineStrings({
     deletion: {
       title: 'Delete account',
       heading: 'This can’t be undone',
-      message: 'Deleting the account of {{email}} removes these for good:',
+      message: 'Deleting the account for {{email}} removes these for good:',
       favourites: { title: 'Favourites', subtitle: 'Every shop and truck you saved' },
       listings: { title: 'Listings', subtitle: 'With their menus, schedules and photos' },
       profile: { title: 'Profile', subtitle: 'Your email address, name and sign-ins' },
@@ -74,7 +74,7 @@ export const accountStrings = defineStrings({
     signIn: 'ログイン',
     myListings: 'お店の管理',
     myListingsHint: 'お店やキッチンカーを無料で掲載',
-    myListingsOperatorHint: '本日の営業状況・メニュー・出店予定',
+    myListingsOperatorHint: '今日の営業状況・メニュー・出店予定',
     terms: '利用規約',
     privacy: 'プライバシーポリシー',
     support: 'お問い合わせ',
@@ -86,8 +86,8 @@ export const accountStrings = defineStrings({
       confirmTitle: 'この端末からログアウトしますか？',
       confirmMessage:
         'お気に入りと掲載中のお店はアカウントに残ります。保存していない編集内容は破棄されます。',
-      unsentMessage_one: '未送信のお気に入りの変更が{{count}}件あり、失われます。',
-      unsentMessage_other: '未送信のお気に入りの変更が{{count}}件あり、失われます。',
+      unsentMessage_one: '同期していないお気に入りの変更（{{count}}件）は失われます。',
+      unsentMessage_other: '同期していないお気に入りの変更（{{count}}件）は失われます。',
       done: 'ログアウトしました',
     },
     displayName: {
@@ -106,7 +106,7 @@ export const accountStrings = defineStrings({
       unblockLabel: '「{{name}}」の掲載者のブロックを解除',
       unblocked: 'ブロックを解除しました',
       emptyTitle: 'ブロック中の掲載者はいません',
-      emptyMessage: 'お店のページの一番下からブロックできます。',
+      emptyMessage: 'お店のページのいちばん下からブロックできます。',
     },
     deletion: {
       title: 'アカウントを削除',

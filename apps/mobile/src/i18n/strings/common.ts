@@ -7,7 +7,6 @@ export const commonStrings = defineStrings({
     cancel: 'Cancel',
     save: 'Save',
     delete: 'Delete',
-
     add: 'Add',
     remove: 'Remove',
     done: 'Done',
@@ -26,7 +25,6 @@ export const commonStrings = defineStrings({
     cancel: 'キャンセル',
     save: '保存',
     delete: '削除',
-
     add: '追加',
     remove: '削除',
     done: '完了',

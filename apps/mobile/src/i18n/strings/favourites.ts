@@ -34,7 +34,7 @@ export const favouritesStrings = defineStrings({
     guestMessage: 'ログインするとお店やキッチンカーを保存でき、圏外でもメニューを見られます。',
     signIn: 'ログイン',
     sessionExpired: 'ログアウトされました',
-    unavailable: '現在は掲載されていません',
+    unavailable: '現在掲載されていません',
     unnamedListing: '保存したお店',
   },
 });

@@ -40,10 +40,10 @@ export const listingDetailStrings = defineStrings({
     block: {
       action: 'Block this operator',
       confirmTitle: 'Block the operator of {{name}}?',
-      confirmMessage: 'Their listings will be hidden on this device. You can undo this in Account.',
+      confirmMessage: 'Their listings will be hidden on this phone. You can undo this in Account.',
       confirm: 'Block',
       blockedTitle: 'You blocked this operator',
-      blockedMessage: 'Their listings are hidden on this device.',
+      blockedMessage: 'Their listings are hidden on this phone.',
       unblock: 'Unblock',
     },
   },

@@ -37,7 +37,7 @@ export const listingEditorStrings = defineStrings({
     terms: {
       title: 'Before you publish',
       message:
-        'Anyone can see a published listing, including its address and phone number. Publish only a business that you run, and photos that you may use.',
+        'Anyone can see a published listing, including its address and phone number. Publish only a business that you run, and photos that you have the right to use.',
       terms: 'Terms of use',
       privacy: 'Privacy policy',
       accept: 'Agree and publish',
@@ -53,7 +53,7 @@ export const listingEditorStrings = defineStrings({
       action: 'Delete listing',
       title: 'Delete {{name}}?',
       message:
-        'Its menu, photos and schedule go too, and it leaves diners’ favourites. This can’t be undone.',
+        'This also deletes its menu, photos and schedule, and removes it from diners’ favourites. This can’t be undone.',
       confirm: 'Delete',
       done: 'Listing deleted',
     },
@@ -90,10 +90,10 @@ export const listingEditorStrings = defineStrings({
     },
   },
   ja: {
-    title: 'お店の編集',
+    title: 'お店を編集',
     newListing: {
       title: 'お店を登録',
-      introduction: 'まずは基本の情報から。公開するまで、お客さまには表示されません。',
+      introduction: 'まずは基本情報から。公開するまで、お客さまには表示されません。',
       continue: '次へ',
     },
     overview: {
@@ -114,7 +114,7 @@ export const listingEditorStrings = defineStrings({
     },
     ecoBox: {
       accept: 'エコボックスに対応',
-      description: '容器を持参したお客さまに特典を用意します。',
+      description: '容器を持参した方に特典を提供',
       perk: 'エコボックスの特典',
       perkPlaceholder: '例：10%引き',
       perkRequired: '特典を入力するか、エコボックスをオフにしてください。',
@@ -143,7 +143,7 @@ export const listingEditorStrings = defineStrings({
       done: 'お店を削除しました',
     },
     hideToSave: {
-      title: '非公開にして変更しますか？',
+      title: '非公開にして保存しますか？',
       category: '公開中のお店にはジャンルが必要です。',
       position: '公開中の店舗には地図のピンが必要です。',
       menu: '公開中のお店にはメニューが1品以上必要です。',

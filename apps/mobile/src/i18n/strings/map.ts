@@ -58,7 +58,7 @@ export const mapStrings = defineStrings({
       hint: '場所を検索するか、地図から探せます。',
     },
     listingMap: '{{name}}の周辺地図',
-    directionsTo: '{{name}}への道順',
+    directionsTo: '{{name}}への経路',
     pin: {
       map: 'ピンを置く地図',
       label: 'ピン',

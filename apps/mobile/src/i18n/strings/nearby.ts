@@ -54,7 +54,7 @@ export const nearbyStrings = defineStrings({
       widenMessage: '範囲を広げるか、別の場所で探せます。',
       widestMessage: 'この周辺にはまだ掲載がありません。',
       filteredMessage: '条件に合うお店が見つかりませんでした。',
-      searchMessage: '言葉や場所を変えてお試しください。',
+      searchMessage: 'キーワードや場所を変えてお試しください。',
     },
     endOfList: '{{radiusKm, number}} km以内のお店は以上です',
     showMore: 'さらに表示',
@@ -69,7 +69,7 @@ export const nearbyStrings = defineStrings({
       },
       no_fix: {
         title: '現在地を取得できません',
-        message: '位置情報がオンになっているか確認するか、駅名や住所で検索してください。',
+        message: '位置情報の設定を確認するか、駅名や住所で検索してください。',
       },
       outside_japan: {
         title: '日本国内のお店が対象です',

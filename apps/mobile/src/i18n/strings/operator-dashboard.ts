@@ -34,7 +34,7 @@ export const operatorDashboardStrings = defineStrings({
     listings: 'お店の一覧',
     newListing: 'お店を登録',
     limitReached:
-      '登録できるのは{{limit, number}}件までです。追加するには、どれかを削除してください。',
+      '登録できるのは{{limit, number}}件までです。追加するには、不要なお店を削除してください。',
     empty: {
       title: 'お店を掲載しましょう',
       message: '店舗もキッチンカーも無料。店名と場所、メニュー1品があれば、約3分で完了。',
@@ -45,8 +45,8 @@ export const operatorDashboardStrings = defineStrings({
     today: '今日 · {{date}}',
     apply: { soldOut: '完売', closure: '本日休業', cancellation: '出店を中止' },
     applied: {
-      soldOut: '{{time}}まで完売と表示中',
-      closure: '今日だけ休業と表示中',
+      soldOut: '{{time}}まで「完売」と表示中',
+      closure: '今日のみ「休業」と表示中',
       cancellation: '{{placeName}}（{{start}}〜）を中止しました',
     },
     notConfirmed: '変更を確認できませんでした。上の表示を確かめて、もう一度お試しください。',
