@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { ListItem } from './list-item';
-import { useTheme } from './theme/theme-provider';
-import { SPACING } from './theme/tokens';
+import { Pressable } from './pressable';
+import { SwitchIndicator, type SwitchTone } from './switch-indicator';
 
 interface SwitchRowProps {
   label: string;
@@ -11,7 +10,7 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  tone?: 'accent' | 'eco';
+  tone?: SwitchTone;
   isDisabled?: boolean;
 }
 
@@ -24,24 +23,22 @@ export function SwitchRow({
   tone = 'accent',
   isDisabled = false,
 }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <ListItem
-      title={label}
-      subtitle={description}
-      leading={icon && <Icon name={icon} color={tone === 'eco' ? 'eco' : 'secondaryText'} />}
-      isDisabled={isDisabled}
-      trailing={
-        <Switch
-          accessibilityLabel={label}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          hitSlop={SPACING.md}
-          trackColor={{ false: colors.border, true: colors[tone] }}
-          thumbColor={colors.onScrim}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListItem
+        title={label}
+        subtitle={description}
+        leading={icon && <Icon name={icon} color={tone === 'eco' ? 'eco' : 'secondaryText'} />}
+        isDisabled={isDisabled}
+        trailing={<SwitchIndicator isChecked={value} tone={tone} />}
+      />
+    </Pressable>
   );
 }

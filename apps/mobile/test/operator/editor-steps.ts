@@ -15,8 +15,8 @@ export async function typeText(label: string, text: string) {
 }
 
 export async function toggleSwitch(label: string, value: boolean) {
-  const control = await screen.findByLabelText(label);
-  await actAsync(() => fireEvent(control, 'valueChange', value));
+  const control = await screen.findByRole('switch', { name: label, checked: !value });
+  await actAsync(() => fireEvent.press(control));
 }
 
 export async function pickValue(fieldName: string | RegExp, value: string) {
