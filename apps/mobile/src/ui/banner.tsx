@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
   notice: {
     flexGrow: 1,
     flexShrink: 1,
-
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -16,17 +16,25 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
+  /** Slides the panel out and disables it. */
+  isClosing?: boolean;
   children: ReactNode;
 }
 
 /** The scrim and panel of a sheet. It fills its parent: a `Sheet` or a transparent modal route. */
-export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactNode {
+export function SheetPanel({
+  title,
+  onClose,
+  footer,
+  isClosing = false,
+  children,
+}: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { panelStyle, dragGesture } = useSheetMotion(onClose);
+  const { panelStyle, dragGesture } = useSheetMotion(isClosing, onClose);
   return (
-    <View style={styles.scrim}>
+    <View aria-hidden={isClosing} style={[styles.scrim, isClosing && styles.closing]}>
       <Pressable
         aria-hidden
         focusable={false}
@@ -69,6 +77,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
+  closing: { pointerEvents: 'none' },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 export const TYPING_DEBOUNCE_MS = 300;
 
-/** Follows `value` once it has stayed the same for `TYPING_DEBOUNCE_MS`. */
-export function useDebouncedValue<Value>(value: Value): Value {
+/** Follows `value` once it has stayed the same for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DEBOUNCE_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }
