@@ -41,7 +41,7 @@ function Day(props: DayStripProps & { date: string }): ReactNode {
   const isSelected = selectedDates?.includes(date);
   const isDisabled = !isSelected && !canAddStopOn(date, today);
   const textProps = {
-    color: isSelected ? 'onAccent' : 'text',
+    color: isSelected ? 'background' : 'text',
     maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
   } as const;
   return (
@@ -82,9 +82,9 @@ const useStyles = createStyles(({ colors }) => ({
   target: { flex: 1, paddingHorizontal: 2 },
   day: { alignItems: 'center', paddingVertical: SPACING.sm, borderRadius: RADII.button },
   filled: { backgroundColor: colors.fill },
-  selected: { backgroundColor: colors.accent },
+  selected: { backgroundColor: colors.text },
   disabled: { opacity: DISABLED_OPACITY },
   dot: { width: 5, height: 5, marginTop: 2, borderRadius: RADII.pill },
   stopDot: { backgroundColor: colors.accent },
-  inverseDot: { backgroundColor: colors.onAccent },
+  inverseDot: { backgroundColor: colors.background },
 }));

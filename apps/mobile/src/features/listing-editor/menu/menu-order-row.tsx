@@ -52,6 +52,6 @@ export function MenuOrderRow({ name, index, itemCount, onMove }: MenuOrderRowPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
   column: { paddingTop: SPACING.md },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: SPACING.sm },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginRight: -SPACING.md },
 });
