@@ -33,7 +33,6 @@ export const scenes: Scene[] = [
   {
     name: 'published',
     isMain: true,
-    height: 1100,
     ...editListing(() =>
       buildShop({
         phone: '03-0000-0000',

@@ -1,4 +1,6 @@
 import { buildStop, buildTruck, getPointNorthOf, SHIBUYA } from '@takeout/domain/test/factories';
+import { readPictureSet, SEED_PICTURE_DIRECTORY } from '@takeout/server/dev/seed/seed-pictures';
+import { uploadPhoto } from '@takeout/server/test/support/listing-fixtures';
 import type { Scene, SceneContext } from '../scene';
 
 const KAMAKURA = { lat: 35.319, lng: 139.5504 };
@@ -10,6 +12,12 @@ async function dragMap({ page, waitUntilIdle }: SceneContext): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(50, 300, { steps: 5 });
   await page.mouse.up();
+}
+
+async function uploadCoverPhoto({ account }: SceneContext): Promise<void> {
+  const { items } = (await account.get('/me/listings')).json();
+  const pictureSet = await readPictureSet(SEED_PICTURE_DIRECTORY);
+  await uploadPhoto(account, items[0].id, { image: pictureSet.get('curry')?.[0] });
 }
 
 const mapScenes: Scene[] = [
@@ -25,6 +33,7 @@ const mapScenes: Scene[] = [
         stops: [buildStop({ ...SHIBUYA, lng: SHIBUYA.lng + 0.0018, placeName: '駅前広場' })],
       }),
     ],
+    prepare: uploadCoverPhoto,
     async run(context) {
       await dragMap(context);
       await context.page.getByAltText(/^Curry Caravan/).click();
