@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { LabelIcon } from './label-icon';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';
 import { RADII, SPACING } from './theme/tokens';
@@ -26,7 +27,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactNode 
   const styles = useStyles();
   return (
     <View style={[styles.badge, tone === 'eco' && styles.eco]}>
-      {icon && <Icon name={icon} size={14} color={TONE_COLORS[tone]} />}
+      {icon && <LabelIcon name={icon} size={14} color={TONE_COLORS[tone]} />}
       <Text variant="caption" color={TONE_COLORS[tone]} isBold style={styles.label}>
         {label}
       </Text>

@@ -7,7 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Button, type ButtonAction } from './button';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { LabelIcon } from './label-icon';
 import { Text } from './text';
 import { useTheme } from './theme/theme-provider';
 import { RADII, SPACING } from './theme/tokens';
@@ -43,7 +44,7 @@ export function Banner({ message, tone = 'neutral', icon, action, style }: Banne
         aria-live={tone === 'error' ? 'off' : 'polite'}
         style={[styles.notice, { flexBasis: MIN_NOTICE_WIDTH * fontScale }]}
       >
-        <Icon name={icon ?? defaultIcon} size={20} color={foreground} />
+        <LabelIcon name={icon ?? defaultIcon} size={20} color={foreground} />
         <Text variant="meta" color={foreground} style={styles.message}>
           {message}
         </Text>

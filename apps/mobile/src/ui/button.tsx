@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { LabelIcon } from './label-icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import type { ColorName } from './theme/colors';
@@ -65,7 +66,7 @@ export function Button({
     >
       {/* The content stays mounted while busy, so that the button keeps its size. */}
       <View style={[styles.content, isBusy && styles.invisible]}>
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && <LabelIcon name={icon} size={20} color={foreground} />}
         <Text
           variant={size === 'small' ? 'meta' : 'body'}
           color={foreground}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { LabelIcon } from './label-icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';
@@ -41,12 +42,12 @@ export function Chip({
     >
       <View style={[styles.pill, isFloating && styles.floating, isSelected && styles.selected]}>
         {icon && (
-          <Icon name={icon} size={18} color={color} tint={isSelected ? undefined : iconTint} />
+          <LabelIcon name={icon} size={18} color={color} tint={isSelected ? undefined : iconTint} />
         )}
         <Text variant="meta" color={color} isBold style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+        {trailingIcon && <LabelIcon name={trailingIcon} size={18} color={color} />}
       </View>
     </Pressable>
   );

@@ -7,7 +7,7 @@ import { useTheme } from './theme/theme-provider';
 
 export type IconName = keyof typeof iconPaths;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

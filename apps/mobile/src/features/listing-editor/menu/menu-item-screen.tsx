@@ -78,6 +78,7 @@ export function MenuItemScreen({
         control={form.control}
         name="priceYen"
         label={t('menu.price')}
+        placeholder={t('menu.pricePlaceholder')}
         error={
           isPriceOutOfRange
             ? t('menu.priceLimit', { price: formatPrice(MAX_PRICE_YEN) })
