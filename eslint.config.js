@@ -85,7 +85,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
-    rules: Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
+    extends: [typescriptEslint.configs.strict],
   },
   {
     files: ['**/*.{ts,tsx}'],
