@@ -1,7 +1,7 @@
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import type { Listener, Unsubscribe } from './subscription';
 
-export type ToastKind = 'success' | 'error' | 'info';
+type ToastKind = 'success' | 'error' | 'info';
 
 export interface Toast {
   /** Shows one short line, also to screen readers. `kind` defaults to "info". */

@@ -6,7 +6,7 @@ export interface SqlExecutor {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-export interface SqlConnection extends SqlExecutor {
+interface SqlConnection extends SqlExecutor {
   /** Replaces the database with an empty one, also when its file is corrupt. */
   reset(): Promise<void>;
 }

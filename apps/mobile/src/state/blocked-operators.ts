@@ -6,7 +6,7 @@ import { createPersistedAtom } from './storage/persisted-atom';
 /** An operator has no public name, so the listing that was blocked identifies them to the user. */
 const blockedOperatorSchema = z.object({ ownerId: z.string(), listingName: z.string() });
 
-export type BlockedOperator = z.infer<typeof blockedOperatorSchema>;
+type BlockedOperator = z.infer<typeof blockedOperatorSchema>;
 
 const blockedOperatorsAtom = createPersistedAtom({
   key: 'blockedOperators',

@@ -15,7 +15,7 @@ const TONE_COLORS = {
   error: 'error',
 } as const;
 
-export type BadgeTone = keyof typeof TONE_COLORS;
+type BadgeTone = keyof typeof TONE_COLORS;
 
 interface BadgeProps {
   label: string;

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import type { ColorName } from './theme/colors';
-import { DISABLED_OPACITY, SPACING } from './theme/tokens';
+import { SPACING } from './theme/tokens';
 
 interface ListItemProps {
   title: string;
@@ -19,7 +19,6 @@ interface ListItemProps {
   /** Applies to the title and the icon. */
   color?: ColorName;
   isTitleBold?: boolean;
-  isDisabled?: boolean;
 }
 
 /** Has no horizontal padding: the screen or card around it provides that. */
@@ -34,9 +33,7 @@ export function ListItem({
   hasChevron = onPress !== undefined,
   color,
   isTitleBold = true,
-  isDisabled = false,
 }: ListItemProps): ReactNode {
-  const style = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
       {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
@@ -62,9 +59,9 @@ export function ListItem({
       {hasChevron && <Icon name="chevron_right" color="secondaryText" />}
     </>
   );
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable disabled={isDisabled} onPress={() => onPress()} style={style}>
+    <Pressable onPress={() => onPress()} style={styles.row}>
       {content}
     </Pressable>
   );
@@ -78,7 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  disabled: { opacity: DISABLED_OPACITY },
   body: { flex: 1 },
   value: { maxWidth: '45%' },
 });

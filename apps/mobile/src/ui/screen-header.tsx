@@ -9,16 +9,12 @@ import { MAX_COMPACT_FONT_SCALE } from './theme/typography';
 
 interface ScreenHeaderProps {
   title?: string;
-  leading?: 'back' | 'close' | 'none';
-  /** Defaults to going back. */
-  onBack?: () => void;
   trailing?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
-  leading = 'back',
-  onBack,
+
   trailing,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -28,13 +24,7 @@ export function ScreenHeader({
     <View style={styles.header}>
       {/* Mirrors the trailing width, which centres the title until the title needs the room. */}
       <View style={[styles.leading, { width: trailingWidth }]}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={leading === 'back' ? 'arrow_back' : 'close'}
-            label={t(leading)}
-            onPress={onBack ?? navigation.goBack}
-          />
-        )}
+        <IconButton icon="arrow_back" label={t('back')} onPress={navigation.goBack} />
       </View>
       {title !== undefined && (
         <Text

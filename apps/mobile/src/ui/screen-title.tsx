@@ -3,19 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { SPACING } from './theme/tokens';
 
-interface ScreenTitleProps {
-  title: string;
-  trailing?: ReactNode;
-}
-
 /** The large title of a tab. */
-export function ScreenTitle({ title, trailing }: ScreenTitleProps): ReactNode {
+export function ScreenTitle({ title }: { title: string }): ReactNode {
   return (
     <View style={styles.row}>
       <Text variant="title" style={styles.title}>
         {title}
       </Text>
-      {trailing}
     </View>
   );
 }
@@ -25,7 +19,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },

@@ -11,7 +11,6 @@ interface SwitchRowProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
   tone?: SwitchTone;
-  isDisabled?: boolean;
 }
 
 export function SwitchRow({
@@ -21,7 +20,6 @@ export function SwitchRow({
   value,
   onValueChange,
   tone = 'accent',
-  isDisabled = false,
 }: SwitchRowProps): ReactNode {
   return (
     <Pressable
@@ -29,14 +27,12 @@ export function SwitchRow({
       aria-label={label}
       accessibilityHint={description}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
     >
       <ListItem
         title={label}
         subtitle={description}
         leading={icon && <Icon name={icon} color={tone === 'eco' ? 'eco' : 'secondaryText'} />}
-        isDisabled={isDisabled}
         trailing={<SwitchIndicator isChecked={value} tone={tone} />}
       />
     </Pressable>

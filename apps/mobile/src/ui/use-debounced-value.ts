@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const TYPING_DEBOUNCE_MS = 300;
+const TYPING_DEBOUNCE_MS = 300;
 
 /** Follows `value` once it has stayed the same for `delayMs`. */
 export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DEBOUNCE_MS): Value {

@@ -5,7 +5,7 @@ import { clearFilters, filtersAtom, type Filters } from '../../state/filters';
 
 export const FILTER_TOGGLES = ['openNow', 'trucksOnly', 'ecoBoxOnly'] as const;
 
-export type FilterToggle = (typeof FILTER_TOGGLES)[number];
+type FilterToggle = (typeof FILTER_TOGGLES)[number];
 
 interface FilterControls {
   filters: Filters;

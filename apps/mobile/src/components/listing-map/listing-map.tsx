@@ -2,7 +2,7 @@ import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import type { ListingSummary } from '@takeout/domain/listing/listing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createRegion } from '../../services/map-region';
 import { useServices } from '../../services/services-context';
 import { getListingPinImage } from '../../ui/pin-images';
@@ -16,7 +16,7 @@ interface ListingMapProps {
   listing: Pick<ListingSummary, 'name' | 'category' | 'type' | 'ecoBox'>;
   position: Coordinates;
   /** Opens directions. */
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** A still map of the streets around a listing. */
@@ -26,25 +26,21 @@ export function ListingMap({ listing, position, onPress }: ListingMapProps): Rea
   const styles = useStyles();
   const { name } = listing;
   const image = getListingPinImage({ ...listing, isSelected: false });
-  const map = (
-    <MapView
-      // `initialRegion` is read once, and a truck moves to its next stop.
-      key={`${position.lat},${position.lng}`}
-      initialRegion={createRegion(position, VISIBLE_RADIUS_METERS)}
-      accessibilityLabel={t('listingMap', { name })}
-      markers={[{ id: 'listing', position, image, accessibilityLabel: name }]}
-      isInteractive={false}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-  if (!onPress) return <View style={styles.frame}>{map}</View>;
   return (
     <Pressable
       aria-label={t('directionsTo', { name })}
       onPress={() => onPress()}
       style={styles.frame}
     >
-      {map}
+      <MapView
+        // `initialRegion` is read once, and a truck moves to its next stop.
+        key={`${position.lat},${position.lng}`}
+        initialRegion={createRegion(position, VISIBLE_RADIUS_METERS)}
+        accessibilityLabel={t('listingMap', { name })}
+        markers={[{ id: 'listing', position, image, accessibilityLabel: name }]}
+        isInteractive={false}
+        style={StyleSheet.absoluteFill}
+      />
     </Pressable>
   );
 }

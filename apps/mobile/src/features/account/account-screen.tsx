@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useOpenDashboard } from '../../state/operator/use-open-dashboard';
 import { useSession } from '../../state/session/use-session';
 import { useOpenPage } from '../../state/use-open-page';
+import { LinkItem } from '../../ui/link-item';
 import { ListItem } from '../../ui/list-item';
+import { RowCard } from '../../ui/row-card';
 import { Screen } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/screen-title';
 import { SPACING } from '../../ui/theme/tokens';
 import { GuestCard } from './guest-card';
 import { LanguageItem } from './language-item';
-import { LinkItem } from './link-item';
-import { ListCard } from './list-card';
 import { ProfileCard } from './profile-card';
 import { useSignOut } from './use-sign-out';
 
@@ -21,23 +22,19 @@ export function AccountScreen(): ReactNode {
   const { user, isExpired } = useSession();
   const signOut = useSignOut();
   const openPage = useOpenPage();
-
-  function openOwnListings(): void {
-    if (user) navigation.navigate('OperatorDashboard');
-    else navigation.navigate('SignIn', { intent: { kind: 'operator' } });
-  }
+  const openDashboard = useOpenDashboard();
 
   return (
     <Screen>
       <ScreenTitle title={t('title')} />
       <ScrollView contentContainerStyle={styles.content}>
         {user ? <ProfileCard user={user} /> : <GuestCard isExpired={isExpired} />}
-        <ListCard>
+        <RowCard>
           <ListItem
             icon="storefront"
             title={t('myListings')}
             subtitle={t(user?.role === 'operator' ? 'myListingsOperatorHint' : 'myListingsHint')}
-            onPress={openOwnListings}
+            onPress={openDashboard}
           />
           <LanguageItem />
           <ListItem
@@ -45,8 +42,8 @@ export function AccountScreen(): ReactNode {
             title={t('blocked.title')}
             onPress={() => navigation.navigate('BlockedOperators')}
           />
-        </ListCard>
-        <ListCard>
+        </RowCard>
+        <RowCard>
           <LinkItem icon="help" title={t('support')} onPress={() => openPage('/support')} />
           <LinkItem icon="description" title={t('terms')} onPress={() => openPage('/terms')} />
           <LinkItem icon="shield" title={t('privacy')} onPress={() => openPage('/privacy')} />
@@ -55,9 +52,9 @@ export function AccountScreen(): ReactNode {
             title={t('licences.title')}
             onPress={() => navigation.navigate('Licences')}
           />
-        </ListCard>
+        </RowCard>
         {(user || isExpired) && (
-          <ListCard>
+          <RowCard>
             <ListItem
               icon="logout"
               title={t(user ? 'signOut.action' : 'signOut.clearAction')}
@@ -72,7 +69,7 @@ export function AccountScreen(): ReactNode {
                 onPress={() => navigation.navigate('DeleteAccount')}
               />
             )}
-          </ListCard>
+          </RowCard>
         )}
       </ScrollView>
     </Screen>

@@ -5,10 +5,10 @@ import { useBlockedOperators } from '../../state/blocked-operators';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListItem } from '../../ui/list-item';
+import { RowCard } from '../../ui/row-card';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
-import { ListCard } from './list-card';
 
 export function BlockedOperatorsScreen(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'blocked' });
@@ -32,7 +32,7 @@ export function BlockedOperatorsScreen(): ReactNode {
       ) : (
         <>
           <Text color="secondaryText">{t('description')}</Text>
-          <ListCard>
+          <RowCard>
             {blockedOperators.map(({ ownerId, listingName: name }) => (
               <ListItem
                 key={ownerId}
@@ -48,7 +48,7 @@ export function BlockedOperatorsScreen(): ReactNode {
                 }
               />
             ))}
-          </ListCard>
+          </RowCard>
         </>
       )}
     </ScrollScreen>

@@ -1,6 +1,6 @@
 import type { Locale } from '@takeout/domain/account/user';
 
-export interface DataSource {
+interface DataSource {
   use: Record<Locale, string>;
   credit: string;
   licence: string;

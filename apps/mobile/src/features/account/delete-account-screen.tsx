@@ -8,10 +8,10 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListItem } from '../../ui/list-item';
+import { RowCard } from '../../ui/row-card';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
-import { ListCard } from './list-card';
 import { useAccountDeletion } from './use-account-deletion';
 
 const DELETED_DATA = [
@@ -57,7 +57,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       )}
       <Text variant="heading">{t('deletion.heading')}</Text>
       <Text color="secondaryText">{t('deletion.message', { email: user?.email ?? '' })}</Text>
-      <ListCard>
+      <RowCard>
         {DELETED_DATA.map(({ icon, key }) => (
           <ListItem
             key={key}
@@ -66,7 +66,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
             subtitle={t(`deletion.${key}.subtitle`)}
           />
         ))}
-      </ListCard>
+      </RowCard>
     </ScrollScreen>
   );
 }

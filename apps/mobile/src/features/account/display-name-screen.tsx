@@ -2,23 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_DISPLAY_NAME_LENGTH, userPatchSchema } from '@takeout/domain/account/user';
 import { useMutation } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages';
-import type { RootScreenProps } from '../../services/navigation-types';
 import { useServices } from '../../services/services-context';
 import { useApiClient } from '../../state/app-state-context';
 import { saveUserAtom } from '../../state/session/session-atoms';
 import { useSession } from '../../state/session/use-session';
-import { useDiscardGuard } from '../../state/use-discard-guard';
+import { useSubmitGuard } from '../../state/use-submit-guard';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-text-field';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 
-export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>): ReactNode {
+export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const { getErrorMessage } = useErrorMessages();
   const { toast } = useServices();
@@ -38,15 +37,11 @@ export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>
 
   const saveName = handleSubmit((patch) => update.mutate(patch));
 
-  useDiscardGuard(formState.isDirty && !update.isSuccess, {
-    title: t('displayName.discardTitle'),
-    confirmLabel: t('displayName.discard'),
+  useSubmitGuard({
+    hasInput: formState.isDirty,
+    isSubmitted: update.isSuccess,
+    discardTitle: t('displayName.discardTitle'),
   });
-
-  // In an effect, so that the guard is lifted first.
-  useEffect(() => {
-    if (update.isSuccess) navigation.goBack();
-  }, [update.isSuccess, navigation]);
 
   return (
     <ScrollScreen

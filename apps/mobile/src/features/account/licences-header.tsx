@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { useOpenUrl } from '../../state/use-open-page';
+import { LinkItem } from '../../ui/link-item';
+import { RowCard } from '../../ui/row-card';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { DATA_SOURCES } from './data-sources';
-import { LinkItem } from './link-item';
-import { ListCard } from './list-card';
 
 /** The data attribution, and the title of the package list that follows it. */
 export function LicencesHeader(): ReactNode {
@@ -18,7 +18,7 @@ export function LicencesHeader(): ReactNode {
   return (
     <View style={styles.header}>
       <Section title={t('dataTitle')}>
-        <ListCard>
+        <RowCard>
           {DATA_SOURCES.map(({ use, credit, licence, url }) => (
             <LinkItem
               key={url}
@@ -27,7 +27,7 @@ export function LicencesHeader(): ReactNode {
               onPress={() => openUrl(url)}
             />
           ))}
-        </ListCard>
+        </RowCard>
       </Section>
       <Text variant="section">{t('softwareTitle')}</Text>
     </View>

@@ -31,7 +31,7 @@ export function DetailHeading({ listing, status }: DetailHeadingProps): ReactNod
   const { icon, glyph } = getCategoryTheme(listing.category, useTheme());
   const { label, distanceMeters, currentStop } = status;
   const minuteCount = distanceMeters === null ? null : getWalkingMinutes(distanceMeters);
-  const facts = [
+  const metadata = [
     listing.category && getCategoryLabel(listing.category, locale),
     distanceMeters !== null && formatDistance(distanceMeters),
     minuteCount !== null && t('walk', { minuteCount }),
@@ -41,12 +41,12 @@ export function DetailHeading({ listing, status }: DetailHeadingProps): ReactNod
       <Text variant={isNarrow || isNameLong ? 'heading' : 'title'} selectable>
         {listing.name}
       </Text>
-      <View style={styles.facts}>
-        {facts.length > 0 && (
+      <View style={styles.metadata}>
+        {metadata.length > 0 && (
           <View style={styles.category}>
             <Icon name={icon} size={18} tint={glyph} />
-            <Text variant="meta" color="secondaryText" style={styles.factsText}>
-              {facts.join(' · ')}
+            <Text variant="meta" color="secondaryText" style={styles.metadataText}>
+              {metadata.join(' · ')}
             </Text>
           </View>
         )}
@@ -64,7 +64,7 @@ export function DetailHeading({ listing, status }: DetailHeadingProps): ReactNod
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  facts: {
+  metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   category: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  factsText: { flexShrink: 1 },
+  metadataText: { flexShrink: 1 },
 });

@@ -1,16 +1,15 @@
 import { MAX_REPORT_COMMENT_LENGTH, REPORT_REASONS } from '@takeout/domain/moderation/report';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages';
 import type { RootScreenProps } from '../../services/navigation-types';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Divider } from '../../ui/divider';
 import { FieldError } from '../../ui/field-error';
 import { FormTextField } from '../../ui/form-text-field';
 import { RadioRow } from '../../ui/radio-row';
+import { RowCard } from '../../ui/row-card';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
@@ -19,30 +18,28 @@ import { useReportForm } from './use-report-form';
 export function ReportListingScreen({ route }: RootScreenProps<'ReportListing'>): ReactNode {
   const { t } = useTranslation('listing-detail');
   const { getErrorMessage } = useErrorMessages();
-  const { control, submit, isSending, sendError } = useReportForm(route.params.listingId);
+  const { control, submitReport, isSending, sendError } = useReportForm(route.params.listingId);
   const { field, fieldState } = useController({ control, name: 'reason' });
   const footer = (
     <>
       <FieldError message={fieldState.error && t('report.reasonRequired')} />
       {sendError && <Banner tone="error" message={getErrorMessage(sendError)} />}
-      <Button label={t('report.submit')} isBusy={isSending} onPress={submit} />
+      <Button label={t('report.submit')} isBusy={isSending} onPress={submitReport} />
     </>
   );
   return (
     <ScrollScreen header={<ScreenHeader title={t('report.title')} />} footer={footer}>
       <Text variant="section">{t('report.question')}</Text>
-      <Card role="radiogroup" isPadded={false}>
-        {REPORT_REASONS.map((reason, index) => (
-          <Fragment key={reason}>
-            {index > 0 && <Divider />}
-            <RadioRow
-              label={t(`report.reasons.${reason}`)}
-              isSelected={field.value === reason}
-              onPress={() => field.onChange(reason)}
-            />
-          </Fragment>
+      <RowCard role="radiogroup">
+        {REPORT_REASONS.map((reason) => (
+          <RadioRow
+            key={reason}
+            label={t(`report.reasons.${reason}`)}
+            isSelected={field.value === reason}
+            onPress={() => field.onChange(reason)}
+          />
         ))}
-      </Card>
+      </RowCard>
       <FormTextField
         control={control}
         name="comment"

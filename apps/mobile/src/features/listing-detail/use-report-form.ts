@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { reportInputSchema, type ReportInput } from '@takeout/domain/moderation/report';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useServices } from '../../services/services-context';
 import { useApiClient } from '../../state/app-state-context';
-import { useDiscardGuard } from '../../state/use-discard-guard';
+import { useSubmitGuard } from '../../state/use-submit-guard';
 
 interface ReportForm {
   control: Control<ReportInput, unknown, z.output<typeof reportInputSchema>>;
-  submit: () => void;
+  submitReport: () => void;
   isSending: boolean;
   sendError: Error | null;
 }
@@ -20,7 +19,6 @@ interface ReportForm {
 /** Closes the screen once the report is sent, and asks before a typed comment is discarded. */
 export function useReportForm(listingId: string): ReportForm {
   const { t } = useTranslation('listing-detail');
-  const navigation = useNavigation();
   const apiClient = useApiClient();
   const { createId, toast } = useServices();
   // One id for every attempt, so that sending again after a lost response files one report.
@@ -34,18 +32,15 @@ export function useReportForm(listingId: string): ReportForm {
     onSuccess: () => toast.show(t('report.sent'), 'success'),
   });
 
-  useDiscardGuard(formState.dirtyFields.comment === true && !isSuccess, {
-    title: t('report.discardTitle'),
-    confirmLabel: t('report.discard'),
+  useSubmitGuard({
+    hasInput: formState.dirtyFields.comment === true,
+    isSubmitted: isSuccess,
+    discardTitle: t('report.discardTitle'),
   });
-
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   return {
     control,
-    submit: handleSubmit((report) => mutate(report)),
+    submitReport: handleSubmit((report) => mutate(report)),
     isSending: isPending,
     sendError: error,
   };

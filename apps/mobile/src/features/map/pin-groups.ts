@@ -10,21 +10,21 @@ const MAX_CLUSTER_ZOOM = 19;
 /** Pins this close to their centre count as being at one coordinate. */
 const STACK_RADIUS_METERS = 10;
 
-export type PlacedListing = NearbyListing & Coordinates;
+export type PositionedListing = NearbyListing & Coordinates;
 
 export type PinGroup =
-  | { kind: 'single'; id: string; position: Coordinates; listing: PlacedListing }
+  | { kind: 'single'; id: string; position: Coordinates; listing: PositionedListing }
   /** Zooming in splits a "cluster". The pins of a "stack" are at one coordinate. */
-  | { kind: 'cluster' | 'stack'; id: string; position: Coordinates; listings: PlacedListing[] };
+  | { kind: 'cluster' | 'stack'; id: string; position: Coordinates; listings: PositionedListing[] };
 
-export function isPlaced(listing: NearbyListing): listing is PlacedListing {
+export function hasPosition(listing: NearbyListing): listing is PositionedListing {
   return listing.lat !== null && listing.lng !== null;
 }
 
 /** Merges the pins that would overlap at `zoom`. Each listing is in exactly one group. */
-export function groupPins(listings: PlacedListing[], zoom: number): PinGroup[] {
+export function groupPins(listings: PositionedListing[], zoom: number): PinGroup[] {
   const clampedZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
-  const index = new Supercluster<{ listing: PlacedListing }, object>({
+  const index = new Supercluster<{ listing: PositionedListing }, object>({
     radius: CLUSTER_RADIUS,
     // Supercluster rounds the zoom down, so the fraction scales its tiles instead.
     extent: TILE_SIZE * 2 ** (clampedZoom % 1),

@@ -9,7 +9,7 @@ import type { MapMarker } from '../../services/map-view';
 import { useReferencePosition } from '../../state/location/use-reference-point';
 import { useNow } from '../../state/now';
 import { getClusterPinImage, getListingPinImage } from '../../ui/pin-images';
-import type { PinGroup, PlacedListing } from './pin-groups';
+import type { PinGroup, PositionedListing } from './pin-groups';
 
 export const CLOSED_PIN_OPACITY = 0.55;
 
@@ -18,14 +18,14 @@ const Z_INDEX = { closed: 1, open: 2, cluster: 3, selected: 4 };
 /** `selectedListing` always has a marker of its own, above the cluster that may contain it. */
 export function useMapMarkers(
   groups: PinGroup[],
-  selectedListing: PlacedListing | undefined,
+  selectedListing: PositionedListing | undefined,
 ): MapMarker[] {
   const { t } = useTranslation(['map', 'listing']);
   const locale = useLocale();
   const now = useNow();
   const hasReferencePoint = useReferencePosition() !== null;
 
-  function createListingMarker(listing: PlacedListing): MapMarker {
+  function createListingMarker(listing: PositionedListing): MapMarker {
     const isSelected = listing.id === selectedListing?.id;
     const status = getOpenStatus(listing, now);
     const isFaded = isKnownClosed(status);

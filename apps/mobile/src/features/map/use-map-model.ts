@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useMapListings, type MapListings } from '../../state/listings/use-map-listings';
 import { useReferencePoint, useReferencePosition } from '../../state/location/use-reference-point';
 import { getOverviewRadiusMeters } from './map-framing';
-import { isPlaced, type PlacedListing } from './pin-groups';
+import { hasPosition, type PositionedListing } from './pin-groups';
 import { useAreaSearch, type AreaSearch } from './use-area-search';
 import { useMapCamera, type MapCameraState } from './use-map-camera';
 import { useMapSelection, type MapSelection } from './use-map-selection';
@@ -10,7 +10,7 @@ import { useMapSelection, type MapSelection } from './use-map-selection';
 export interface MapModel {
   areaSearch: AreaSearch;
   results: MapListings;
-  listings: PlacedListing[];
+  listings: PositionedListing[];
   selection: MapSelection;
   camera: MapCameraState;
 }
@@ -20,7 +20,7 @@ export function useMapModel(bottomPadding: number): MapModel {
   const areaSearch = useAreaSearch();
   const { area, isFollowing } = areaSearch;
   const results = useMapListings(area, useReferencePosition());
-  const listings = useMemo(() => results.listings.filter(isPlaced), [results.listings]);
+  const listings = useMemo(() => results.listings.filter(hasPosition), [results.listings]);
   const isUnavailable = useReferencePoint().kind === 'unavailable';
   const selection = useMapSelection(listings);
   const camera = useMapCamera({

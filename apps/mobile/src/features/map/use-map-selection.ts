@@ -1,17 +1,17 @@
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import { useState } from 'react';
 import { useAndroidBack } from '../../ui/use-android-back';
-import type { PlacedListing } from './pin-groups';
+import type { PositionedListing } from './pin-groups';
 
 /** The ids of one pin or of a stack of pins, or all results. */
 type SelectionTarget = string[] | 'all';
 
 export interface MapSelection {
   /** Empty when nothing is selected, or when no selected listing is among the results any more. */
-  listings: PlacedListing[];
+  listings: PositionedListing[];
   isAll: boolean;
   /** Set when the selection is one pin. */
-  singleListing: PlacedListing | undefined;
+  singleListing: PositionedListing | undefined;
   /** Null when all results are listed. */
   position: Coordinates | null;
   select: (target: SelectionTarget) => void;
@@ -19,7 +19,7 @@ export interface MapSelection {
 }
 
 /** Android's back action clears the selection before it leaves the tab. */
-export function useMapSelection(results: PlacedListing[]): MapSelection {
+export function useMapSelection(results: PositionedListing[]): MapSelection {
   const [target, setTarget] = useState<SelectionTarget>([]);
   const isAll = target === 'all';
   const listings = isAll ? results : results.filter(({ id }) => target.includes(id));

@@ -1,28 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { getWiderRadiusKm } from '@takeout/domain/nearby/nearby-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFilters } from '../../components/filters/use-filters';
 import { useWidenAction } from '../../components/filters/use-widen-action';
 import { countActiveFilters } from '../../state/filters';
-import { useSession } from '../../state/session/use-session';
+import { useOpenDashboard } from '../../state/operator/use-open-dashboard';
 import type { ButtonAction } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 
 export function NoResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['nearby', 'filters']);
-  const navigation = useNavigation();
-  const { user } = useSession();
   const { filters, resetFilters } = useFilters();
   const widenAction = useWidenAction();
   const { radiusKm } = filters;
+  const openDashboard = useOpenDashboard();
 
-  function openOperatorTools(): void {
-    if (user) navigation.navigate('OperatorDashboard');
-    else navigation.navigate('SignIn', { intent: { kind: 'operator' } });
-  }
-
-  function getAdvice(): { message: string; secondaryActions?: ButtonAction[] } {
+  function getMessageAndActions(): { message: string; secondaryActions?: ButtonAction[] } {
     if (countActiveFilters(filters) > 0) {
       return {
         message: t('empty.filteredMessage'),
@@ -34,7 +27,7 @@ export function NoResults({ searchText }: { searchText: string }): ReactNode {
       message: t(
         getWiderRadiusKm(radiusKm) === null ? 'empty.widestMessage' : 'empty.widenMessage',
       ),
-      secondaryActions: [{ label: t('listYourShop'), onPress: openOperatorTools }],
+      secondaryActions: [{ label: t('listYourShop'), onPress: openDashboard }],
     };
   }
 
@@ -48,7 +41,7 @@ export function NoResults({ searchText }: { searchText: string }): ReactNode {
           : t('empty.searchTitle', { radiusKm, searchText })
       }
       action={widenAction}
-      {...getAdvice()}
+      {...getMessageAndActions()}
     />
   );
 }

@@ -13,7 +13,7 @@ export type Correction =
   | { kind: 'closure'; date: string }
   | { kind: 'cancellation'; stop: ScheduleStop };
 
-export interface Corrections {
+interface Corrections {
   available: Correction[];
   applied: Correction[];
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isPubliclyVisible, type ListingDetail } from '@takeout/domain/listing/listing';
 import { MAX_LISTINGS_PER_ACCOUNT } from '@takeout/domain/listing/listing-input';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { OfflineBanner } from '../../components/offline-banner';
 import { useOwnListings } from '../../state/operator/use-own-listings';
 import { Banner } from '../../ui/banner';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
+import { usePullToRefresh } from '../../ui/use-pull-to-refresh';
 import { OwnListingRow } from './own-listing-row';
 import { TodayCard } from './today-card';
 
@@ -19,13 +19,7 @@ export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNod
   const { t } = useTranslation('operator-dashboard');
   const navigation = useNavigation();
   const { isError, refetch } = useOwnListings();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshListings(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = usePullToRefresh(refetch);
 
   const footer =
     listings.length < MAX_LISTINGS_PER_ACCOUNT ? (
@@ -43,11 +37,11 @@ export function Dashboard({ listings }: { listings: ListingDetail[] }): ReactNod
       header={
         <>
           <ScreenHeader title={t('title')} />
-          <OfflineBanner hasRefreshFailed={isError} onRetry={refreshListings} />
+          <OfflineBanner hasRefreshFailed={isError} onRetry={refetch} />
         </>
       }
       footer={footer}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshListings} />}
+      refreshControl={refreshControl}
     >
       {listings.filter(isPubliclyVisible).map((listing) => (
         <TodayCard key={listing.id} listing={listing} />

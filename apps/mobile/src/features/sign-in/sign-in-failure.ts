@@ -1,7 +1,7 @@
 import { RESEND_INTERVAL_SECONDS } from '@takeout/domain/account/sign-in';
 import { ApiError } from '@takeout/domain/api/api-error';
 
-export type SignInFailure = 'unavailable' | 'expiredCode' | 'exhaustedCode' | 'refused';
+type SignInFailure = 'unavailable' | 'expiredCode' | 'exhaustedCode' | 'refused';
 
 export function classifyFailure(error: Error): SignInFailure {
   if (!(error instanceof ApiError) || error.status >= 500) return 'unavailable';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useServices } from '../../services/services-context';
 import { useApiClient } from '../../state/app-state-context';
 
-export interface CodeEntry {
+interface CodeEntry {
   digits: string;
   error: Error | null;
   isVerifying: boolean;

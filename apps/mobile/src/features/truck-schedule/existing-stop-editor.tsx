@@ -36,11 +36,11 @@ export function ExistingStopEditor({ stop, stops }: ExistingStopEditorProps): Re
     draftKey: `${stop.listingId}.stop.${stop.id}`,
     defaultValues: toStopFormValues(stop),
     stops,
-    onSaved: (action) => close(t(`result.${action === 'saveAndAddNext' ? 'save' : action}`)),
+    onSaved: (action) => closeEditor(t(`result.${action === 'saveAndAddNext' ? 'save' : action}`)),
   });
   const toggleAction = stop.isCancelled ? 'restore' : 'cancel';
 
-  function close(message: string): void {
+  function closeEditor(message: string): void {
     toast.show(message, 'success');
     editor.clearDraft();
     if (navigation.isFocused()) navigation.goBack();
@@ -59,7 +59,7 @@ export function ExistingStopEditor({ stop, stops }: ExistingStopEditorProps): Re
     });
     if (!isConfirmed) return;
     deletion.mutate(undefined, {
-      onSuccess: () => close(t('result.delete')),
+      onSuccess: () => closeEditor(t('result.delete')),
       onSettled: refreshPastStops,
     });
   }

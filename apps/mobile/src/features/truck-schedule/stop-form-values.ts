@@ -7,7 +7,7 @@ import { getDefaultTimes } from './stop-defaults';
 /** A day keeps the id of its stop in the draft, so a repeated save writes the same stop again. */
 const stopDaySchema = z.object({ id: z.string(), date: z.string() });
 
-export type StopDay = z.infer<typeof stopDaySchema>;
+type StopDay = z.infer<typeof stopDaySchema>;
 
 /** One location and time range, on each of the ascending `days`. */
 export interface StopFormValues extends Omit<ScheduleStop, 'id' | 'date' | 'lat' | 'lng'> {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useServices } from '../../services/services-context';
 import { useListingMutation } from '../../state/operator/use-listing-mutation';
 
-export interface WeekCopy {
+interface WeekCopy {
   copyWeek: (weekStartDate: string) => void;
   isPending: boolean;
   error: Error | null;

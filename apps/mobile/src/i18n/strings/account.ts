@@ -33,7 +33,6 @@ export const accountStrings = defineStrings({
       hint: 'Only you see this name.',
       saved: 'Name saved',
       discardTitle: 'Discard the new name?',
-      discard: 'Discard',
     },
     blocked: {
       title: 'Blocked operators',
@@ -96,7 +95,6 @@ export const accountStrings = defineStrings({
       hint: 'この名前はほかの人には表示されません。',
       saved: '表示名を保存しました',
       discardTitle: '入力した名前を破棄しますか？',
-      discard: '破棄',
     },
     blocked: {
       title: 'ブロック中の掲載者',

@@ -35,7 +35,6 @@ export const listingDetailStrings = defineStrings({
       submit: 'Send report',
       sent: 'Report sent. Thank you.',
       discardTitle: 'Discard this report?',
-      discard: 'Discard',
     },
     block: {
       action: 'Block this operator',
@@ -89,7 +88,6 @@ export const listingDetailStrings = defineStrings({
       submit: '報告を送信',
       sent: 'ご報告ありがとうございます',
       discardTitle: '入力した内容を破棄しますか？',
-      discard: '破棄',
     },
     block: {
       action: 'この掲載者をブロック',

@@ -1,7 +1,6 @@
 import { createCollectionSchema } from '@takeout/domain/api/common-schemas';
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import { listingDetailSchema, type ListingDetail } from '@takeout/domain/listing/listing';
-import { menuItemSchema, type MenuItem } from '@takeout/domain/listing/menu-item';
 import type { ReportInput } from '@takeout/domain/moderation/report';
 import {
   nearbyPageSchema,
@@ -12,14 +11,12 @@ import { scheduleStopSchema, type ScheduleStop } from '@takeout/domain/stops/sch
 import { getListingPath } from './listing-path';
 import type { RequestSenders } from './request-senders';
 
-const menuSchema = createCollectionSchema(menuItemSchema);
 const stopsSchema = createCollectionSchema(scheduleStopSchema);
 
 export interface BrowseApi {
   listNearby(query: Coordinates & Partial<NearbyQuery>, signal?: AbortSignal): Promise<NearbyPage>;
   /** The owner also receives a draft, hidden or suspended listing. */
   getListing(listingId: string, signal?: AbortSignal): Promise<ListingDetail>;
-  listMenuItems(listingId: string, signal?: AbortSignal): Promise<MenuItem[]>;
   /** The owner also receives past stops. */
   listStops(listingId: string, signal?: AbortSignal): Promise<ScheduleStop[]>;
   reportListing(listingId: string, reportId: string, report: ReportInput): Promise<void>;
@@ -44,10 +41,6 @@ export function createBrowseApi({ sendAsGuest, sendAsUserOrGuest }: RequestSende
     async getListing(listingId, signal) {
       const body = await fetchListingResource(getListingPath(listingId), signal);
       return listingDetailSchema.parse(body);
-    },
-    async listMenuItems(listingId, signal) {
-      const body = await fetchListingResource(getListingPath(listingId, '/menu'), signal);
-      return menuSchema.parse(body).items;
     },
     async listStops(listingId, signal) {
       const body = await fetchListingResource(getListingPath(listingId, '/stops'), signal);

@@ -4,8 +4,8 @@ import type { HttpRequest, SendRequest } from './http-types';
 import { NetworkError } from './network-error';
 import { readResponse, type TextResponse } from './read-response';
 
-export const REQUEST_TIMEOUT_MS = 8000;
-export const UPLOAD_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 8000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 export interface HttpClientOptions {
   apiUrl: string;
@@ -52,13 +52,13 @@ export function createHttpClient(options: HttpClientOptions): SendRequest {
   async function fetchWithTimeout(request: HttpRequest): Promise<TextResponse> {
     const controller = new AbortController();
     const abortAttempt = (): void => controller.abort();
-    const abortion = new Promise<never>((_, reject) => {
+    const abortRejection = new Promise<never>((_, reject) => {
       controller.signal.addEventListener('abort', () => reject(new Error('Aborted')));
     });
     const timer = setTimeout(abortAttempt, request.image ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
     request.signal?.addEventListener('abort', abortAttempt);
     try {
-      return await Promise.race([abortion, fetchText(request, controller.signal)]);
+      return await Promise.race([abortRejection, fetchText(request, controller.signal)]);
     } finally {
       clearTimeout(timer);
       request.signal?.removeEventListener('abort', abortAttempt);

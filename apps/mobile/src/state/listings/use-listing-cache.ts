@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { cacheDetailAtom, evictListingAtom, getDetailQueryKey } from './detail-cache';
 import { RESULTS_QUERY_KEY } from './result-query';
 
-export interface ListingCache {
+interface ListingCache {
   saveListing(listing: ListingDetail): void;
   removeListing(listingId: string): void;
 }

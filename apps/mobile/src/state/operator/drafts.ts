@@ -6,7 +6,7 @@ import { createPersistedAtom, type PersistedAtom } from '../storage/persisted-at
 /** A draft is a form's unsaved input, so its values need not be valid. */
 const draftSchema = z.record(z.string(), z.unknown()).nullable();
 
-export type DraftAtom = PersistedAtom<z.infer<typeof draftSchema>>;
+type DraftAtom = PersistedAtom<z.infer<typeof draftSchema>>;
 
 export function useDraftAtom(draftKey: string): DraftAtom {
   return useMemo(

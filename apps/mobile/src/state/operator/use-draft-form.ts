@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraftAtom, useHasDraft } from './drafts';
-import { useLeaveGuard } from './use-leave-guard';
+import { useDraftGuard } from './use-draft-guard';
 
 interface DraftFormOptions<Values, Output> {
   /** Identifies the form and its subject, such as `${listingId}.basics`. */
@@ -45,7 +45,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     defaultValues: (restoredValues ?? defaultValues) as DefaultValues<Values>,
   });
   const hasChanges = useHasDraft(draftKey);
-  useLeaveGuard(draftKey);
+  useDraftGuard(draftKey);
 
   useEffect(() => {
     function storeDraft(): void {

@@ -5,7 +5,7 @@ import { writeDatabaseAtom } from './database-atom';
 /** The `userId` of a value that belongs to the device. */
 export const DEVICE_USER_ID = '';
 
-export interface PersistedValue {
+interface PersistedValue {
   userId: string;
   key: string;
   json: string;

@@ -2,7 +2,7 @@ import { CATEGORY_STYLES, type Category } from '@takeout/domain/listing/category
 import type { IconName } from '../icon';
 import type { Theme } from './themes';
 
-export interface CategoryTheme {
+interface CategoryTheme {
   icon: IconName;
   /** A background for a white glyph. */
   solid: string;

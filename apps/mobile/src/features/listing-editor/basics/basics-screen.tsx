@@ -22,7 +22,7 @@ export function BasicsScreen(): ReactNode {
   );
   const { scrollRef, trackField, scrollToFirstError } = useErrorScroll();
   const hasPin = listing.lat !== null;
-  const submit = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     (values) =>
       savePatch(toListingFields(hasPin ? { ...values, suggestion: null } : values, listing)),
     (errors) => scrollToFirstError(Object.keys(errors)),
@@ -34,7 +34,7 @@ export function BasicsScreen(): ReactNode {
       isRestored={isRestored}
       error={error}
       scrollRef={scrollRef}
-      footer={<SaveButton label={t('common:save')} isBusy={isSaving} onPress={submit} />}
+      footer={<SaveButton label={t('common:save')} isBusy={isSaving} onPress={submitForm} />}
     >
       <IdentityFields form={form} hasPin={hasPin} onNameLayout={trackField('name')} />
       <View onLayout={trackField('phone')}>

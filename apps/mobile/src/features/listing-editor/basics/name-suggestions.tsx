@@ -7,8 +7,8 @@ import { useServices } from '../../../services/services-context';
 import { useReferencePosition } from '../../../state/location/use-reference-point';
 import { Banner } from '../../../ui/banner';
 import { ListItem } from '../../../ui/list-item';
+import { RowCard } from '../../../ui/row-card';
 import { useDebouncedValue } from '../../../ui/use-debounced-value';
-import { RowCard } from '../row-card';
 import type { BasicsOutput, BasicsValues } from './basics-form';
 
 const MIN_QUERY_LENGTH = 2;
@@ -34,7 +34,10 @@ interface NameSuggestionsProps {
 
 export function NameSuggestions({ form }: NameSuggestionsProps): ReactNode {
   const { t } = useTranslation(['listing-sections', 'common']);
-  const [name, chosen] = useWatch({ control: form.control, name: ['name', 'suggestion'] });
+  const [name, chosenSuggestion] = useWatch({
+    control: form.control,
+    name: ['name', 'suggestion'],
+  });
   const suggestions = useSuggestions(name);
 
   function chooseSuggestion(suggestion: PlaceSuggestion): void {
@@ -42,11 +45,13 @@ export function NameSuggestions({ form }: NameSuggestionsProps): ReactNode {
     form.setValue('suggestion', suggestion);
   }
 
-  if (chosen) {
+  if (chosenSuggestion) {
     return (
       <Banner
         icon="location_on-fill"
-        message={t('basics.suggestionChosen', { place: chosen.address ?? chosen.name })}
+        message={t('basics.suggestionChosen', {
+          place: chosenSuggestion.address ?? chosenSuggestion.name,
+        })}
         action={{ label: t('common:remove'), onPress: () => form.setValue('suggestion', null) }}
       />
     );

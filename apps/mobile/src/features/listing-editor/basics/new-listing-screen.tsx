@@ -47,14 +47,16 @@ export function NewListingScreen({ ownListings }: { ownListings: ListingDetail[]
     navigation.replace('ListingEditor', { listingId: listing.id });
   }
 
-  const submit = form.handleSubmit((values) => mutate(values, { onSuccess: openOverview }));
+  const submitForm = form.handleSubmit((values) => mutate(values, { onSuccess: openOverview }));
 
   return (
     <EditorScreen
       title={t('newListing.title')}
       isRestored={isRestored}
       error={error}
-      footer={<SaveButton label={t('newListing.continue')} isBusy={isPending} onPress={submit} />}
+      footer={
+        <SaveButton label={t('newListing.continue')} isBusy={isPending} onPress={submitForm} />
+      }
     >
       <Text color="secondaryText">{t('newListing.introduction')}</Text>
       <IdentityFields form={form} hasPin={false} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/icon-button';
 import { ListItem } from '../../../ui/list-item';
-import { RowCard } from '../row-card';
+import { RowCard } from '../../../ui/row-card';
 import { useUpcomingClosures } from './use-upcoming-closures';
 
 interface ClosureListProps {

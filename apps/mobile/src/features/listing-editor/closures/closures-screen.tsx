@@ -42,7 +42,7 @@ export function ClosuresScreen(): ReactNode {
     if (endDate === date || endDate < startDate) form.setValue('endDate', startDate);
   }
 
-  const submit = form.handleSubmit((range) =>
+  const submitForm = form.handleSubmit((range) =>
     save((apiClient) => apiClient.addClosure(listing.id, range), clearDraft),
   );
 
@@ -51,7 +51,7 @@ export function ClosuresScreen(): ReactNode {
       title={t('closures.title')}
       isRestored={isRestored}
       error={error}
-      footer={<SaveButton label={t('closures.add')} isBusy={isSaving} onPress={submit} />}
+      footer={<SaveButton label={t('closures.add')} isBusy={isSaving} onPress={submitForm} />}
     >
       <Text color="secondaryText">{t('closures.introduction')}</Text>
       <ButtonRow>

@@ -10,9 +10,9 @@ import { useErrorScroll } from '../../../components/operator/use-error-scroll';
 import { useLocale } from '../../../i18n/use-locale';
 import { Button } from '../../../ui/button';
 import { ListItem } from '../../../ui/list-item';
+import { RowCard } from '../../../ui/row-card';
 import { SwitchRow } from '../../../ui/switch-row';
 import { useEditedListing } from '../edited-listing';
-import { RowCard } from '../row-card';
 import { useSectionForm } from '../use-section-form';
 import { getIntervalErrors } from './hours-errors';
 import { addGroup, hoursFormSchema, listDaysOff, toggleDay, toHoursGroups } from './hours-form';
@@ -39,7 +39,7 @@ export function HoursScreen(): ReactNode {
   const errors = getIntervalErrors(groups);
   const daysOff = listDaysOff(groups).map((day) => getWeekdayLabel(day, locale));
 
-  const submit = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     (patch) => savePatch(patch),
     () => scrollToFirstError([`groups.${errors.findIndex((codes) => codes.some(Boolean))}`]),
   );
@@ -50,7 +50,7 @@ export function HoursScreen(): ReactNode {
       isRestored={isRestored}
       error={error}
       scrollRef={scrollRef}
-      footer={<SaveButton label={t('common:save')} isBusy={isSaving} onPress={submit} />}
+      footer={<SaveButton label={t('common:save')} isBusy={isSaving} onPress={submitForm} />}
     >
       {groups.map((group, index) => (
         <HoursGroupCard

@@ -6,10 +6,10 @@ import { z } from 'zod';
 import { EditorScreen } from '../../../components/operator/editor-screen';
 import { SaveButton } from '../../../components/operator/save-button';
 import { useDraftForm } from '../../../state/operator/use-draft-form';
+import { RowCard } from '../../../ui/row-card';
 import { Text } from '../../../ui/text';
 import { useEditedListing } from '../edited-listing';
 import { getDraftKey, useEditorNavigation } from '../editor-navigation';
-import { RowCard } from '../row-card';
 import { useSaveListing } from '../use-save-listing';
 import { MenuOrderRow } from './menu-order-row';
 

@@ -6,9 +6,9 @@ import { SaveButton } from '../../../components/operator/save-button';
 import { Banner } from '../../../ui/banner';
 import { ButtonRow } from '../../../ui/button-row';
 import { EmptyState } from '../../../ui/empty-state';
+import { RowCard } from '../../../ui/row-card';
 import { useEditedListing } from '../edited-listing';
 import { useEditorNavigation } from '../editor-navigation';
-import { RowCard } from '../row-card';
 import { MenuItemRow } from './menu-item-row';
 
 export function MenuScreen(): ReactNode {

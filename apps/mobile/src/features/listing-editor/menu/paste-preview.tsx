@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/banner';
 import { Icon } from '../../../ui/icon';
 import { ListItem } from '../../../ui/list-item';
-import { RowCard } from '../row-card';
+import { RowCard } from '../../../ui/row-card';
 import { MenuItemRow } from './menu-item-row';
 import type { PastedLine } from './pasted-lines';
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import { useNow } from '../../../state/now';
 import type { IconName } from '../../../ui/icon';
+import { RowCard } from '../../../ui/row-card';
 import { useEditedListing } from '../edited-listing';
 import { getDraftKey, useEditorNavigation, type EditorParamList } from '../editor-navigation';
-import { RowCard } from '../row-card';
 import { SectionRow } from './section-row';
 import { useSectionSummaries, type SectionName } from './use-section-summaries';
 

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '../../../components/operator/save-button';
 import { useOpenPage } from '../../../state/use-open-page';
-import { Icon } from '../../../ui/icon';
-import { ListItem } from '../../../ui/list-item';
+import { LinkItem } from '../../../ui/link-item';
+import { RowCard } from '../../../ui/row-card';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { RowCard } from '../row-card';
 
 const PAGE_NAMES = ['terms', 'privacy'] as const;
 
@@ -28,11 +27,10 @@ export function TermsSheet({ isOpen, onAnswer }: TermsSheetProps): ReactNode {
       <Text>{t('terms.message')}</Text>
       <RowCard>
         {PAGE_NAMES.map((pageName) => (
-          <ListItem
+          <LinkItem
             key={pageName}
             title={t(`terms.${pageName}`)}
-            trailing={<Icon name="open_in_new" size={20} color="secondaryText" />}
-            hasChevron={false}
+
             onPress={() => openPage(`/${pageName}`)}
           />
         ))}

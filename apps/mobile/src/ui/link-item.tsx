@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Icon } from '../../ui/icon';
-import { ListItem } from '../../ui/list-item';
+import { Icon } from './icon';
+import { ListItem } from './list-item';
 
 /** A row that leaves the app for a web page. */
 export function LinkItem(props: ComponentProps<typeof ListItem>): ReactNode {

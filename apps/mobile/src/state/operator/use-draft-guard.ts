@@ -1,15 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services-context';
 import { useIsOffline } from '../connectivity';
+import { useLeaveGuard } from '../use-leave-guard';
 import { useDraftAtom, useHasDraft } from './drafts';
 
 /** Asks before the screen closes with a draft. Offline, the draft cannot be saved and so is kept. */
-export function useLeaveGuard(draftKey: string): void {
+export function useDraftGuard(draftKey: string): void {
   const { t } = useTranslation('operator');
   const { alerts } = useServices();
-  const navigation = useNavigation();
   const store = useStore();
   const draftAtom = useDraftAtom(draftKey);
   const isOffline = useIsOffline();
@@ -29,7 +28,5 @@ export function useLeaveGuard(draftKey: string): void {
     return isConfirmed;
   }
 
-  usePreventRemove(useHasDraft(draftKey), async ({ data }) => {
-    if (await confirmLeaving()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(useHasDraft(draftKey), confirmLeaving);
 }
