@@ -14,8 +14,13 @@ function toCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+/** Android reports an expired "Only this time" as denied, although it would prompt again. */
+function toPermission({ status, canAskAgain }: Location.PermissionResponse): LocationPermission {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 async function getPermission(): Promise<LocationPermission> {
-  return (await Location.getForegroundPermissionsAsync()).status;
+  return toPermission(await Location.getForegroundPermissionsAsync());
 }
 
 export const nativeLocation: LocationService = {
@@ -24,7 +29,7 @@ export const nativeLocation: LocationService = {
   async requestPermission() {
     // On some Android devices, requesting a permission that is already granted never settles.
     if ((await getPermission()) === 'granted') return 'granted';
-    return (await Location.requestForegroundPermissionsAsync()).status;
+    return toPermission(await Location.requestForegroundPermissionsAsync());
   },
 
   async getLastKnownPosition() {

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@takeout/domain/geo/coordinates';
 import type { Listener, Unsubscribe } from './subscription';
 
-/** "undetermined" means that the user has not been asked. */
+/** "undetermined" means that the system prompt can be shown, as after a one-time grant expires. */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 /** The device position. Screens use `state/location`, which adds the timeout and the fallbacks. */

@@ -22,6 +22,15 @@ it.each(['granted', 'denied'])('returns the answer "%s" to the prompt', async (s
   expect(await nativeLocation.requestPermission()).toBe(status);
 });
 
+it.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('reads a denial with canAskAgain %s as "%s"', async (canAskAgain, expected) => {
+  library.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+
+  expect(await nativeLocation.getPermission()).toBe(expected);
+});
+
 it('does not wait for a prompt when the permission is already granted', async () => {
   library.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   library.requestForegroundPermissionsAsync.mockReturnValue(new Promise(() => undefined));

@@ -40,6 +40,14 @@ describe('without a usable position', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('prompts again on request after a one-time permission has expired', async () => {
+    await renderApp({ permission: 'undetermined', listings: [buildShopAt(100)] });
+
+    await pressButton('Use my location');
+
+    await waitForRowNames(['Shop 100']);
+  });
+
   it('lists shops once a retry finds the position', async () => {
     const app = await renderApp({
       listings: [buildShopAt(100)],

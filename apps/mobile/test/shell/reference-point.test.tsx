@@ -185,3 +185,24 @@ describe('a chosen place', () => {
     },
   );
 });
+
+describe('with only a last known position', () => {
+  async function requestUntilTimeout(actionName) {
+    const state = await renderLocationState({ position: null, lastKnownPosition: SHIBUYA });
+    const result = state.actions[actionName]();
+    await act(() => jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS));
+    return result;
+  }
+
+  it('reports no fix for a pin, which an old position would misplace', async () => {
+    const result = await requestUntilTimeout('requestLocation');
+
+    expect(result).toEqual({ kind: 'unavailable', reason: 'no_fix' });
+  });
+
+  it('accepts it as the reference point', async () => {
+    const result = await requestUntilTimeout('selectDeviceLocation');
+
+    expect(result).toEqual({ kind: 'located', position: SHIBUYA });
+  });
+});

@@ -1,26 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { permissionAtom } from '../../state/location/location-atoms';
 import type { UnavailableReason } from '../../state/location/location-result';
 import { useLocationActions } from '../../state/location/use-location-actions';
 import { EmptyState } from '../../ui/empty-state';
 
 /** Replaces the list when there is neither a usable position nor a chosen place. */
 export function LocationPrompt({ reason }: { reason: UnavailableReason }): ReactNode {
-  const { t } = useTranslation(['nearby', 'common']);
+  const { t } = useTranslation(['nearby', 'place-search', 'common']);
   const navigation = useNavigation();
   const { openSettings, requestLocation } = useLocationActions();
-  const [isLocating, setIsLocating] = useState(false);
-
-  function retryLocation(): void {
-    setIsLocating(true);
-    void requestLocation().finally(() => setIsLocating(false));
-  }
+  const canPrompt = useAtomValue(permissionAtom) === 'undetermined';
 
   const settingsAction = { label: t('common:openSettings'), onPress: openSettings };
-  const retryAction = { label: t('common:retry'), onPress: retryLocation, isBusy: isLocating };
+  const retryAction = { label: t('common:retry'), onPress: requestLocation };
+  const promptAction = { label: t('place-search:useMyLocation'), onPress: requestLocation };
   const actionsByReason = {
-    denied: [settingsAction],
+    denied: [canPrompt ? promptAction : settingsAction],
     no_fix: [retryAction, settingsAction],
     outside_japan: [],
   };

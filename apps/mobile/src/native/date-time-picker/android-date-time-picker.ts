@@ -6,8 +6,8 @@ import { fromPickerDate, getPickerLimits, toPickerDate } from './picker-value';
 /** Uses the imperative API: the library's component resets the dialog when a callback changes. */
 export function AndroidDateTimePicker(props: DateTimePickerProps): null {
   const { mode } = props;
-  const confirm = useEffectEvent((date: Date) => props.onConfirm(fromPickerDate(mode, date)));
-  const cancel = useEffectEvent(() => props.onCancel());
+  const confirmDate = useEffectEvent((date: Date) => props.onConfirm(fromPickerDate(mode, date)));
+  const cancelPicker = useEffectEvent(() => props.onCancel());
   const getInitialOptions = useEffectEvent(() => ({
     value: toPickerDate(mode, props.value),
     ...getPickerLimits(props),
@@ -18,9 +18,9 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
       ...getInitialOptions(),
       mode,
       is24Hour: true,
-      onValueChange: (_event, date) => confirm(date),
-      onDismiss: () => cancel(),
-      onError: () => cancel(),
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => cancelPicker(),
+      onError: () => cancelPicker(),
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);

@@ -31,7 +31,7 @@ async function loadLastKnownPosition(store: Store, location: LocationService): P
   store.set(devicePositionAtom, (current) => current ?? position);
 }
 
-/** Reads the permission and a new fix, without a prompt. Without a fix, the old position stays. */
+/** Reads the permission, without a prompt, and returns a new fix. Without one, the atom is kept. */
 export async function refreshLocation(
   store: Store,
   location: LocationService,
@@ -48,5 +48,5 @@ export async function refreshLocation(
   const fix = await getFixWithTimeout(location);
   if (fix) store.set(moveDeviceAtom, fix, FIX_NOISE_METERS);
   store.set(hasFixFailedAtom, !fix);
-  return toLocationResult(fix ?? store.get(devicePositionAtom));
+  return toLocationResult(fix);
 }

@@ -2,8 +2,8 @@ import type { Place } from '@takeout/domain/places/place';
 import { useStore } from 'jotai';
 import { useMemo } from 'react';
 import { useServices } from '../../services/services-context';
-import { chosenPlaceAtom, permissionAtom } from './location-atoms';
-import type { LocationResult } from './location-result';
+import { chosenPlaceAtom, devicePositionAtom, permissionAtom } from './location-atoms';
+import { toLocationResult, type LocationResult } from './location-result';
 import { refreshLocation } from './refresh-location';
 
 interface LocationActions {
@@ -11,9 +11,9 @@ interface LocationActions {
   choosePlace(place: Place): void;
   /** Shows the system prompt, and does not wait for the fix that follows. */
   requestPermission(): Promise<void>;
-  /** Shows the system prompt if needed and waits for a fix. A chosen place stays in effect. */
+  /** Shows the system prompt if needed and waits for a new fix. A chosen place stays in effect. */
   requestLocation(): Promise<LocationResult>;
-  /** Like `requestLocation`, and on success the device becomes the reference point. */
+  /** Makes the device the reference point. Unlike `requestLocation`, accepts an earlier position. */
   selectDeviceLocation(): Promise<LocationResult>;
   openSettings(): Promise<void>;
 }
@@ -37,7 +37,12 @@ export function useLocationActions(): LocationActions {
       requestLocation,
       async selectDeviceLocation() {
         const previousPlace = store.get(chosenPlaceAtom);
-        const result = await requestLocation();
+        const newResult = await requestLocation();
+        const earlierPosition = store.get(devicePositionAtom);
+        const result =
+          newResult.kind === 'unavailable' && earlierPosition
+            ? toLocationResult(earlierPosition)
+            : newResult;
         // A place that was chosen while waiting for the fix is the user's later choice.
         if (result.kind === 'located' && store.get(chosenPlaceAtom) === previousPlace) {
           store.set(chosenPlaceAtom, null);
