@@ -133,6 +133,8 @@ async function createSearchTables(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX search_rows_eco_box_idx ON search_rows USING gist (position) WHERE eco_box;
     CREATE INDEX search_rows_truck_idx ON search_rows USING gist (stop_date, position)
       WHERE type = 'truck';
+    CREATE INDEX search_rows_eco_box_truck_idx ON search_rows USING gist (stop_date, position)
+      WHERE type = 'truck' AND eco_box;
 
     -- A summary that fits in a page is not compressed, because every search reads many.
     CREATE TABLE search_summaries (

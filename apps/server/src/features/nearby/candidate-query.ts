@@ -77,9 +77,9 @@ function getRowSource(textFilter: TextFilter, bindValue: BindValue): string {
  * Selects the `rowLimit` nearest rows from `minDistanceMeters` on that may match, and possibly some
  * just outside the radius.
  *
- * The planner takes any box to hold 0.1% of the rows. If it also saw the unindexed conditions, it
- * would expect one row, and would sort the whole box instead of reading the index in order.
- * `coalesce` hides them from its estimate.
+ * The planner takes any box to hold 0.1% of the rows, and sorts the whole box if it expects to need
+ * most of them. To keep it reading the index in order, `coalesce` hides the unindexed conditions
+ * from its estimate, and a subquery hides the limit.
  */
 export function buildCandidateQuery(
   search: CandidateSearch,
@@ -110,7 +110,7 @@ export function buildCandidateQuery(
       FROM ${getRowSource(textFilter, bindValue)}
       WHERE ${conditions.join(' AND ')}
       ORDER BY chord
-      LIMIT ${bindValue(rowLimit)}
+      LIMIT (SELECT ${bindValue(rowLimit)}::integer)
     ) AS nearest,
     LATERAL (
       SELECT name, summary_json FROM search_summaries
