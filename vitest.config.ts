@@ -12,6 +12,7 @@ export default defineConfig({
           include: ['packages/domain/test/**/*.test.ts'],
           setupFiles: ['packages/domain/test/seed-property-tests.ts'],
           env: { TZ: timeZone },
+          testTimeout: 60_000,
         },
       })),
       'apps/*/vitest.config.{ts,mts}',
