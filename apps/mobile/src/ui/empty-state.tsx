@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, type ButtonAction } from './button';
+import { CenteredMessage } from './centered-message';
 import { Illustration, type IllustrationName } from './illustration';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';
@@ -37,11 +38,7 @@ export function EmptyState({
         <Text variant="section" align="center">
           {title}
         </Text>
-        {message !== undefined && (
-          <Text color="secondaryText" align="center">
-            {message}
-          </Text>
-        )}
+        {message !== undefined && <CenteredMessage message={message} />}
       </View>
       <View style={styles.actions}>
         {action && <Button {...action} />}

@@ -92,7 +92,7 @@ export const accountStrings = defineStrings({
     displayName: {
       title: '表示名',
       unset: '名前を追加',
-      hint: 'この名前はほかの人には表示されません。',
+      hint: 'ほかの人には表示されません。',
       saved: '表示名を保存しました',
       discardTitle: '入力した名前を破棄しますか？',
     },
@@ -104,7 +104,7 @@ export const accountStrings = defineStrings({
       unblockLabel: '「{{name}}」の掲載者のブロックを解除',
       unblocked: 'ブロックを解除しました',
       emptyTitle: 'ブロック中の掲載者はいません',
-      emptyMessage: 'お店のページのいちばん下からブロックできます。',
+      emptyMessage: 'ブロックは、お店のページの下部からできます。',
     },
     deletion: {
       title: 'アカウントを削除',

@@ -13,7 +13,7 @@ export const ecoBoxPassStrings = defineStrings({
     instruction: '清潔な容器と一緒に、お店の方にお見せください。',
     withdrawn: {
       title: 'エコボックスは使えません',
-      message: 'このお店はエコボックスの受付を終了しました。',
+      message: 'このお店では、受付を終了しました。',
     },
   },
 });

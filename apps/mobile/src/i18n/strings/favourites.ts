@@ -31,7 +31,7 @@ export const favouritesStrings = defineStrings({
     emptyMessage: '気になるお店のハートをタップすると、ここに保存されます。',
     findNearby: '近くのお店を探す',
     guestTitle: 'いつものお店を保存',
-    guestMessage: 'ログインするとお店やキッチンカーを保存でき、圏外でもメニューを見られます。',
+    guestMessage: 'ログインしてお店を保存すると、圏外でもメニューを見られます。',
     signIn: 'ログイン',
     sessionExpired: 'ログアウトされました',
     unavailable: '現在掲載されていません',

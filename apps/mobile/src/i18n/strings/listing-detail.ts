@@ -52,7 +52,7 @@ export const listingDetailStrings = defineStrings({
     directionsTo: '{{placeName}}への経路',
     call: '電話',
     openFailed: '対応するアプリがありません',
-    preview: 'プレビューです。お客さまには表示されていません。',
+    preview: 'プレビュー中（お客さまには非公開）',
     showMore: 'さらに{{itemCount, number}}件を表示',
     photos: {
       label: '写真 {{photoCount, number}}枚中{{position, number}}枚目',
@@ -68,7 +68,7 @@ export const listingDetailStrings = defineStrings({
     schedule: { title: '出店スケジュール', empty: '出店予定はありません。' },
     hours: {
       title: '営業時間',
-      empty: '営業時間は登録されていません',
+      empty: '営業時間は登録されていません。',
       closure: '{{dates}}は臨時休業',
     },
     location: '場所',

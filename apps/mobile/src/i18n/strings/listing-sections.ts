@@ -90,7 +90,7 @@ export const listingSectionsStrings = defineStrings({
       search: '地図で探す',
       noMatch: '住所が見つかりませんでした。入力はそのまま残ります。地図にピンを置いてください。',
       unavailable: '検索を利用できません。入力はそのまま残ります。地図にピンを置いてください。',
-      approximatePin: 'おおよその位置です。ピンをお店の入口に合わせてください。',
+      approximatePin: 'ピンはおおよその位置です。お店の入口に合わせてください。',
       lookupFailed: 'ピンの住所を取得できませんでした。上の欄に入力してください。',
       pinAddress: 'ピンの位置：{{address}}付近',
       usePinAddress: 'この住所にする',

@@ -51,7 +51,7 @@ export const menuEditorStrings = defineStrings({
     menu: {
       title: 'メニュー',
       emptyTitle: 'メニューを登録しましょう',
-      emptyMessage: '1品あれば公開できます。メモからまとめて貼り付けることもできます。',
+      emptyMessage: '1品あれば公開できます。メモからの貼り付けもできます。',
       itemCount_one: '{{count}}品',
       itemCount_other: '{{count}}品',
       limit: 'メニューは{{limit, number}}品までです。',

@@ -37,7 +37,8 @@ export const operatorDashboardStrings = defineStrings({
       '登録できるのは{{limit, number}}件までです。追加するには、不要なお店を削除してください。',
     empty: {
       title: 'お店を掲載しましょう',
-      message: '店舗もキッチンカーも無料。店名と場所、メニュー1品があれば、約3分で完了。',
+      message:
+        '店舗もキッチンカーも無料です。店名・場所・メニュー1品があれば、約3分で公開できます。',
     },
     menuItemCount_one: 'メニュー{{count}}品',
     menuItemCount_other: 'メニュー{{count}}品',

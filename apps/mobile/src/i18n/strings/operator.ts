@@ -51,7 +51,7 @@ export const operatorStrings = defineStrings({
     },
     deleted: { title: 'このお店は削除されました', action: '前の画面に戻る' },
     status: { draft: '下書き', published: '公開中', hidden: '非公開', suspended: '掲載停止' },
-    suspended: 'このお店は掲載停止中のため、お客さまには表示されません。',
+    suspended: '掲載停止中のため、お客さまには表示されません。',
     contactSupport: 'サポートに連絡',
     stepsLeft_one: '公開まであと{{count}}ステップ',
     stepsLeft_other: '公開まであと{{count}}ステップ',

@@ -9,6 +9,6 @@ export const shellStrings = defineStrings({
   ja: {
     tabs: { Nearby: '近く', Map: '地図', Favourites: 'お気に入り', Account: 'アカウント' },
     crashTitle: '問題が発生しました',
-    crashMessage: 'お気に入りや保存済みの内容はそのまま残っています。',
+    crashMessage: 'お気に入りや保存済みの内容は、そのまま残っています。',
   },
 });
