@@ -25,6 +25,8 @@ export function DateTile({ date, today }: DateTileProps): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
   const isToday = date === today;
+  const isOtherMonth = date.slice(0, 7) !== today.slice(0, 7);
+  const isMonthFirst = isOtherMonth && locale === 'ja';
   const textProps = {
     color: isToday ? 'onAccent' : 'text',
     maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
@@ -33,7 +35,7 @@ export function DateTile({ date, today }: DateTileProps): ReactNode {
     <View
       role="img"
       aria-label={formatDate(date, locale)}
-      style={[styles.tile, isToday && styles.today]}
+      style={[styles.tile, isToday && styles.today, isMonthFirst && styles.reversed]}
     >
       <Text variant="caption" {...textProps}>
         {isToday ? t('today') : getWeekdayLabel(getDayOfWeek(date), locale)}
@@ -41,7 +43,7 @@ export function DateTile({ date, today }: DateTileProps): ReactNode {
       <Text variant="name" {...textProps}>
         {getDayOfMonth(date)}
       </Text>
-      {date.slice(0, 7) !== today.slice(0, 7) && (
+      {isOtherMonth && (
         <Text variant="caption" {...textProps}>
           {formatMonth(date, locale)}
         </Text>
@@ -60,5 +62,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: SPACING.md,
     backgroundColor: colors.fill,
   },
+  reversed: { flexDirection: 'column-reverse' },
   today: { backgroundColor: colors.accent },
 }));

@@ -84,6 +84,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
+    // Separates a dark panel from the scrim.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   handle: {
     alignSelf: 'center',

@@ -23,7 +23,7 @@ export function ScheduleNotice({ listing }: { listing: ListingDetail }): ReactNo
   if (!warning) {
     return (
       <Button
-        variant="text"
+        variant="secondary"
         icon="calendar_month"
         label={t('schedule.edit')}
         onPress={openSchedule}
