@@ -1,6 +1,6 @@
 import type { Listing } from '@takeout/domain/listing/listing';
 import type { Database } from '../../src/database/database';
-import { insertListings } from '../../src/features/listings/insert-listings';
+import { insertListings } from '../insert-listings';
 import { savePhoto } from '../../src/features/photos/save-photo';
 import { buildDemoListings, getDemoOwnerEmail, getVariantIndex } from './demo-listings';
 import { getCyclicItem } from './random';

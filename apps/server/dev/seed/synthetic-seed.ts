@@ -1,7 +1,7 @@
 import { MAX_LISTINGS_PER_ACCOUNT } from '@takeout/domain/listing/listing-input';
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/database';
-import { insertListings } from '../../src/features/listings/insert-listings';
+import { insertListings } from '../insert-listings';
 import {
   deleteSeedOwners,
   getSeedOwnerId,

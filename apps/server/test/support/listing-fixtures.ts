@@ -1,7 +1,7 @@
 import type { Listing } from '@takeout/domain/listing/listing';
 import { SHIBUYA } from '@takeout/domain/test/factories';
 import sharp from 'sharp';
-import { insertListings } from '../../src/features/listings/insert-listings';
+import { insertListings } from '../../dev/insert-listings';
 import type { TestClient } from './test-client';
 import type { TestServer } from './test-server';
 

@@ -4,7 +4,7 @@ import { toListingDetail } from '@takeout/domain/listing/listing-responses';
 import type { Queryable } from '../../database/database';
 import { loadListings } from '../listings/load-listings';
 import { lockReadableListing } from '../listings/lock-readable-listing';
-import { lockUser } from '../listings/owner-queries';
+import { lockUser } from '../account/lock-user';
 
 interface FavouriteKey {
   userId: string;

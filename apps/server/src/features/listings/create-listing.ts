@@ -2,10 +2,11 @@ import { ApiError } from '@takeout/domain/api/api-error';
 import type { Listing } from '@takeout/domain/listing/listing';
 import { MAX_LISTINGS_PER_ACCOUNT } from '@takeout/domain/listing/listing-input';
 import type { Database, Queryable } from '../../database/database';
+import { lockUser } from '../account/lock-user';
 import { isListingDeleted } from './delete-listing';
 import { toListingRow } from './listing-rows';
 import { loadListings } from './load-listings';
-import { assignOperatorRole, lockUser } from './owner-queries';
+import { assignOperatorRole } from './owner-queries';
 
 async function insertIfAbsent(transaction: Queryable, draft: Listing): Promise<boolean> {
   const row = await transaction

@@ -2,9 +2,10 @@ import type { Listing } from '@takeout/domain/listing/listing';
 import { assertCanWrite } from '@takeout/domain/listing/listing-access';
 import { assertPublishingRules } from '@takeout/domain/listing/publishing';
 import type { Queryable } from '../../database/database';
+import { lockUser } from '../account/lock-user';
 import { rewriteSearchEntries } from '../nearby/search-entries';
 import { loadListing } from './load-listings';
-import { lockUser, recordTermsAcceptance } from './owner-queries';
+import { recordTermsAcceptance } from './owner-queries';
 import { storeListing } from './store-listing';
 
 /** The author of a write by an admin command, which need not own the listing. */

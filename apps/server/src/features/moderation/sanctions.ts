@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { hashEmail } from '../auth/keyed-hashes';
 import { deleteUserSessions } from '../auth/sessions';
 import { loadOwnedListings } from '../listings/load-listings';
-import { lockUser } from '../listings/owner-queries';
+import { lockUser } from '../account/lock-user';
 import { MODERATOR, updateListing } from '../listings/update-listing';
 import { insertBan } from './ban-queries';
 

@@ -53,8 +53,9 @@ function listIndexedConditions({ query, now }: CandidateSearch, bindValue: BindV
 function listUnindexedConditions(search: CandidateSearch, bindValue: BindValue): string[] {
   const { query, textFilter, now } = search;
   const conditions = [`visible_range @> ${bindValue(now.toISOString())}::timestamptz`];
-  if (query.categories.length > 1)
+  if (query.categories.length > 1) {
     conditions.push(`category = ANY(${bindValue(query.categories)})`);
+  }
   if (query.openNow) conditions.push(`open_minutes @> ${bindValue(getMinuteOfWeek(now))}::integer`);
   if (textFilter.kind === 'common') {
     conditions.push(`(

@@ -50,9 +50,8 @@ async function createBlurhash(image: Buffer): Promise<string> {
 
 /** Re-encodes `upload` as upright sRGB JPEGs. sharp writes no metadata, so no GPS position remains. */
 export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
-  const image = await (
-    await openImage(upload)
-  )
+  const source = await openImage(upload);
+  const image = await source
     .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,

@@ -1,8 +1,13 @@
 import type { Listing } from '@takeout/domain/listing/listing';
-import type { Database } from '../../database/database';
-import { insertRows } from '../../database/insert-rows';
-import { insertSearchEntries } from '../nearby/search-entries';
-import { listClosureRows, listPhotoRows, toListingRow, toStopRow } from './listing-rows';
+import type { Database } from '../src/database/database';
+import { insertRows } from '../src/database/insert-rows';
+import { insertSearchEntries } from '../src/features/nearby/search-entries';
+import {
+  listClosureRows,
+  listPhotoRows,
+  toListingRow,
+  toStopRow,
+} from '../src/features/listings/listing-rows';
 
 const BATCH_SIZE = 1000;
 
