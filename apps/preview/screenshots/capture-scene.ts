@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { insertListings } from '@takeout/server/src/features/listings/insert-listings';
+import { insertListings } from '@takeout/server/dev/insert-listings';
 import type { BrowserContext } from 'playwright-core';
 import type { ApiServer } from '../harness/api-server';
 import { createAppPage } from '../harness/app-page';

@@ -1,5 +1,5 @@
 import { buildShop } from '@takeout/domain/test/factories';
-import { insertListings } from '@takeout/server/src/features/listings/insert-listings';
+import { insertListings } from '@takeout/server/dev/insert-listings';
 import { expect, it } from 'vitest';
 import { pressButton } from './support/operator-steps';
 import { setUpBrowserTest } from './support/set-up-browser-test';

@@ -1,5 +1,5 @@
 import { buildShop } from '@takeout/domain/test/factories';
-import { insertListings } from '@takeout/server/src/features/listings/insert-listings';
+import { insertListings } from '@takeout/server/dev/insert-listings';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
