@@ -138,6 +138,17 @@ describe('a slow or failed request', () => {
     expect(screen.queryByText(/No takeout/)).toBeNull();
   });
 
+  it('replaces an earlier empty state with the error', async () => {
+    const app = await renderApp();
+    await screen.findByText(/No takeout/);
+    app.server.failRequests('GET /listings');
+
+    await app.returnToForeground();
+
+    expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByText(/No takeout/)).toBeNull();
+  });
+
   it('points to the connection when no response arrives although the OS is online', async () => {
     await renderApp({ prepare: ({ server }) => server.setOffline(true) });
 
@@ -175,4 +186,16 @@ describe('a slow or failed request', () => {
     expect(await screen.findByText('Offline, showing saved data')).toBeOnTheScreen();
     await waitForRowNames(['Shop 100']);
   });
+});
+
+it('drops a row whose listing turns out to be unavailable when it is opened', async () => {
+  const deletedShop = buildShopAt(100);
+  const app = await renderApp({ listings: [deletedShop, buildShopAt(200)] });
+  await waitForRowNames(['Shop 100', 'Shop 200']);
+  app.server.deleteListing(deletedShop.id);
+
+  await pressButton(/^Shop 100/);
+  await pressButton('Find takeout nearby');
+
+  await waitForRowNames(['Shop 200']);
 });

@@ -69,6 +69,16 @@ describe('preview', () => {
     expect(await screen.findByText('Free miso soup')).toBeOnTheScreen();
     expect(screen.getByText('¥680')).toBeOnTheScreen();
   });
+
+  it('opens offline, where the typed perk cannot be saved first', async () => {
+    const app = await renderEditor(buildEmptyDraft({ ecoBox: true }));
+    await typeText('Perk for eco box users', 'Free miso soup');
+    await app.setOffline(true);
+
+    await pressButton('Preview');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
 });
 
 describe('an edit that a published listing cannot take', () => {

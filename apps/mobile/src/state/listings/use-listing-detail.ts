@@ -1,9 +1,10 @@
 import { isApiError } from '@takeout/domain/api/api-error';
 import type { ListingDetail } from '@takeout/domain/listing/listing';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import { useApiClient } from '../app-state-context';
 import { cacheDetailAtom, evictListingAtom, getDetailQueryKey } from './detail-cache';
+import { RESULTS_QUERY_KEY } from './result-query';
 import { useCachedDetail } from './use-cached-detail';
 
 export interface ListingDetailResult {
@@ -17,6 +18,7 @@ export interface ListingDetailResult {
 
 export function useListingDetail(listingId: string): ListingDetailResult {
   const apiClient = useApiClient();
+  const queryClient = useQueryClient();
   const store = useStore();
   const cachedListing = useCachedDetail(listingId);
 
@@ -33,6 +35,7 @@ export function useListingDetail(listingId: string): ListingDetailResult {
           throw error;
         }
         store.set(evictListingAtom, listingId);
+        void queryClient.invalidateQueries({ queryKey: [RESULTS_QUERY_KEY] });
         return null;
       }
     },

@@ -84,6 +84,21 @@ it('keeps a request with its own account when another user signs in during the r
   expect(client.session).toBe(otherSession);
 });
 
+it("keeps the new user's session when the previous user's refresh is refused", async () => {
+  const { server, client } = setUpWithExpiredToken();
+  server.revokeSessions();
+  const releaseResponse = server.holdResponses('POST /auth/refresh');
+  const request = client.getUser();
+  await flushPromises();
+  const otherSession = server.signIn('ren@example.com');
+  client.session = otherSession;
+
+  releaseResponse();
+  await expect(request).rejects.toMatchObject({ code: 'unauthorized' });
+
+  expect(client.session).toBe(otherSession);
+});
+
 it('rejects a response that does not match the schema', async () => {
   const client = createTestClient({ apiUrl: '', fetch: async () => new Response('{"id":1}') });
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../../components/operator/editor-screen';
 import { useErrorScroll } from '../../../components/operator/use-error-scroll';
+import { useIsOffline } from '../../../state/connectivity';
 import { Button } from '../../../ui/button';
 import { useEditedListing } from '../edited-listing';
 import { useEditorNavigation } from '../editor-navigation';
@@ -18,6 +19,7 @@ export function OverviewScreen(): ReactNode {
   const { t } = useTranslation('listing-editor');
   const navigation = useEditorNavigation();
   const listing = useEditedListing();
+  const isOffline = useIsOffline();
   const { scrollRef, trackField, scrollToFirstError } = useErrorScroll();
   const overviewForm = useOverviewForm((missing) =>
     scrollToFirstError(
@@ -28,7 +30,7 @@ export function OverviewScreen(): ReactNode {
   function openPreview(): void {
     const showListing = (): void => navigation.navigate('ListingDetail', { listingId: listing.id });
     // The preview shows what is saved, and saving a published listing would show it to diners.
-    if (listing.status === 'published') showListing();
+    if (listing.status === 'published' || isOffline) showListing();
     else overviewForm.saveChanges(showListing);
   }
 
