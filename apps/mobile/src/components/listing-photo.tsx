@@ -2,8 +2,6 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useServices } from '../services/services-context';
 
-const FADE_IN_MS = 150;
-
 interface ListingPhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   /** A path on the API's origin. */
   path: string;
@@ -24,7 +22,6 @@ export function ListingPhoto({
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       recyclingKey={path}
-      transition={FADE_IN_MS}
       style={style}
     />
   );
