@@ -76,8 +76,8 @@ export const errorsStrings = defineStrings({
     },
     api: {
       invalid_input: '入力内容を確認してください。',
-      invalid_code: 'コードが正しくありません。もう一度ご確認ください。',
-      code_expired: 'コードの有効期限が切れました。再送信してください。',
+      invalid_code: 'コードが違います。もう一度入力してください。',
+      code_expired: 'コードが期限切れです。再送信してください。',
       invalid_image: 'このファイルは写真として読み込めません。',
       image_too_many_pixels: '写真が大きすぎます。小さい写真を選んでください。',
       not_publishable: '公開に必要な項目が足りません。',

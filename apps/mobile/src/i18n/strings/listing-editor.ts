@@ -149,7 +149,7 @@ export const listingEditorStrings = defineStrings({
       menu: '公開中のお店にはメニューが1品以上必要です。',
       stops: '公開中のキッチンカーには出店予定が必要です。',
       ecoPerk: 'エコボックスに対応して公開するには特典が必要です。',
-      confirm: '非公開にして保存',
+      confirm: '非公開で保存',
     },
     photos: {
       add: '写真を追加',

@@ -50,7 +50,7 @@ export const mapStrings = defineStrings({
     resultCount_one: '近い順に{{count}}件',
     resultCount_other: '近い順に{{count}}件',
     emptyArea: 'このエリアにはお店がありません',
-    emptyHint: '地図を動かして、ほかのエリアも探せます。',
+    emptyHint: '地図を動かして探すこともできます。',
     noReferencePoint: {
       denied: '位置情報がオフです',
       no_fix: '現在地を取得できません',

@@ -50,7 +50,7 @@ export const nearbyStrings = defineStrings({
     search: { label: '料理名・店名で検索', close: '検索を閉じる' },
     empty: {
       title: '{{radiusKm, number}} km以内にお店がありません',
-      searchTitle: '{{radiusKm, number}} km以内に「{{searchText}}」は見つかりません',
+      searchTitle: '{{radiusKm, number}} km以内に「{{searchText}}」は\n見つかりません',
       widenMessage: '範囲を広げるか、別の場所で探せます。',
       widestMessage: 'この周辺にはまだ掲載がありません。',
       filteredMessage: '条件に合うお店が見つかりませんでした。',

@@ -40,7 +40,7 @@ export const signInStrings = defineStrings({
     emailTitle: 'ログイン',
     reason: {
       general: 'お気に入りの保存や、お店の掲載ができるようになります。',
-      favourite: 'ログインすると「{{name}}」をお気に入りに追加できます。',
+      favourite: 'ログインすると「{{name}}」をお気に入りに保存できます。',
       operator: 'ログインすると、お店やキッチンカーを無料で掲載できます。',
     },
     emailLabel: 'メールアドレス',
@@ -52,7 +52,7 @@ export const signInStrings = defineStrings({
     privacy: 'プライバシーポリシー',
     codeTitle: 'メールをご確認ください',
     codeSentTo: '<email/> に届いたコードを入力してください。',
-    thenFavourite: 'ログイン後、「{{name}}」をお気に入りに追加します。',
+    thenFavourite: '続けて「{{name}}」を保存します。',
     codeLabel: '6桁の確認コード',
     resendIn: '再送信まで{{seconds, number}}秒',
     resend: 'コードを再送信',

@@ -73,7 +73,7 @@ export const truckScheduleStrings = defineStrings({
     where: '出店場所',
     placeName: '場所の名前',
     placeNameExample: '例：宮下公園',
-    pinRequired: '場所を選ぶか、地図をタップしてピンを置いてください。',
+    pinRequired: '場所を選ぶか、地図にピンを置いてください。',
     overlap: '{{date}} {{times}}の「{{placeName}}」と時間が重なっています。',
     saveDays: '{{dayCount, number}}日分を保存',
     saveAndAddNext: '保存して次へ',
